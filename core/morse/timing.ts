@@ -1,0 +1,86 @@
+import { marksOf, patternOf, type MorseMark } from './table';
+
+/** Lengths in dots. */
+export const DOTS_PER = { dash: 3, letterGap: 3, wordGap: 7 } as const;
+
+/** A mark of this many dots or more is a dash. */
+export const DASH_FROM_DOTS = 2;
+
+const FARNSWORTH_WPM = 8;
+const DOT_MS_AT_1_WPM = 1200;
+/** PARIS, the standard word, is 50 dots long, of which 19 are spacing. */
+const PARIS_DOTS = { all: 50, spacing: 19 } as const;
+
+/** A stretch of key-down time. */
+export interface Span {
+  readonly startMs: number;
+  readonly durationMs: number;
+}
+
+export interface Pace {
+  readonly dotMs: number;
+  readonly letterGapMs: number;
+  readonly wordGapMs: number;
+}
+
+export function dotMsAt(wpm: number): number {
+  return DOT_MS_AT_1_WPM / wpm;
+}
+
+export function wpmAt(dotMs: number): number {
+  return DOT_MS_AT_1_WPM / dotMs;
+}
+
+export function endOf(span: Span): number {
+  return span.startMs + span.durationMs;
+}
+
+export function markOf(durationMs: number, dotMs: number): MorseMark {
+  return durationMs < DASH_FROM_DOTS * dotMs ? '.' : '-';
+}
+
+export function dotsIn(mark: MorseMark): number {
+  return mark === '.' ? 1 : DOTS_PER.dash;
+}
+
+/** Farnsworth stretches the spacing until PARIS takes as long as at 8 WPM. */
+export function paceAt(wpm: number, farnsworth = false): Pace {
+  const dotMs = dotMsAt(wpm);
+  const { all, spacing } = PARIS_DOTS;
+  const stretchedMs =
+    (all * dotMsAt(FARNSWORTH_WPM) - (all - spacing) * dotMs) / spacing;
+  const gapDotMs = farnsworth ? Math.max(dotMs, stretchedMs) : dotMs;
+  return {
+    dotMs,
+    letterGapMs: DOTS_PER.letterGap * gapDotMs,
+    wordGapMs: DOTS_PER.wordGap * gapDotMs,
+  };
+}
+
+/** The ideal tones of one pattern. */
+export function patternSpans(
+  pattern: string,
+  dotMs: number,
+  fromMs = 0,
+): Span[] {
+  let startMs = fromMs;
+  return marksOf(pattern).map((mark) => {
+    const span = { startMs, durationMs: dotsIn(mark) * dotMs };
+    startMs = endOf(span) + dotMs;
+    return span;
+  });
+}
+
+/** The tones of clean text: table characters, with one space between words. */
+export function textSpans(text: string, pace: Pace): Span[] {
+  const spans: Span[] = [];
+  for (const word of text.split(' ')) {
+    [...word].forEach((char, index) => {
+      const last = spans.at(-1);
+      const gapMs = index === 0 ? pace.wordGapMs : pace.letterGapMs;
+      const fromMs = last ? endOf(last) + gapMs : 0;
+      spans.push(...patternSpans(patternOf(char), pace.dotMs, fromMs));
+    });
+  }
+  return spans;
+}
