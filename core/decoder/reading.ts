@@ -1,0 +1,40 @@
+import type { MorseSymbol } from '@/core/morse/transcript';
+
+/** The decoder takes one level this often. */
+export const FRAME_MS = 20;
+
+/** The level of silence. A full-scale sine is 0 dB. */
+export const SILENCE_DB = -100;
+
+/** A full trace is this many frames long: 4 s. */
+export const TRACE_FRAMES = 200;
+
+export interface TraceFrame {
+  readonly levelDb: number;
+  readonly thresholdDb: number;
+  /** Whether the frame was read as part of a dot or a dash. */
+  readonly mark: boolean;
+}
+
+/** A snapshot: later sound never changes it. */
+export interface Reading {
+  /** Its last few seconds may still be revised. It may end in one space. */
+  readonly text: string;
+  /** The latest symbols, oldest first, bounded in number. */
+  readonly symbols: readonly MorseSymbol[];
+  /** The speed of the characters, or null until Morse was heard. */
+  readonly wpm: number | null;
+  /** Null until Morse was heard, and for replayed levels. */
+  readonly pitchHz: number | null;
+  readonly tooFast: boolean;
+  /** No Morse for 10 s of sound. */
+  readonly idle: boolean;
+  /** A keyed tone stays just under the line: more sensitivity would help. */
+  readonly faint: boolean;
+  /** The level round the pitch, from SILENCE_DB to about 0. */
+  readonly levelDb: number;
+  /** The line, on the scale of `levelDb`: noise floor plus threshold. */
+  readonly thresholdDb: number;
+  /** Up to TRACE_FRAMES of the latest frames, oldest first. */
+  readonly trace: readonly TraceFrame[];
+}
