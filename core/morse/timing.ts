@@ -39,7 +39,11 @@ export function markOf(durationMs: number, dotMs: number): MorseMark {
   return durationMs < DASH_FROM_DOTS * dotMs ? '.' : '-';
 }
 
-export function dotsIn(mark: MorseMark): number {
+export function patternKeyed(presses: readonly Span[], dotMs: number): string {
+  return presses.map((press) => markOf(press.durationMs, dotMs)).join('');
+}
+
+function dotsIn(mark: MorseMark): number {
   return mark === '.' ? 1 : DOTS_PER.dash;
 }
 
@@ -69,6 +73,17 @@ export function patternSpans(
     startMs = endOf(span) + dotMs;
     return span;
   });
+}
+
+/** Adds a mark of ideal length, one ideal gap after the last. */
+export function withIdealMark(
+  presses: readonly Span[],
+  mark: MorseMark,
+  dotMs: number,
+): Span[] {
+  const last = presses.at(-1);
+  const fromMs = last ? endOf(last) + dotMs : 0;
+  return [...presses, ...patternSpans(mark, dotMs, fromMs)];
 }
 
 /** The tones of clean text: table characters, with one space between words. */

@@ -1,0 +1,57 @@
+import { endOf, type Span } from '@/core/morse/timing';
+
+/** One file's worth of tones, with their gaps rendered in. */
+export interface Clip {
+  readonly spans: readonly Span[];
+  readonly totalMs: number;
+}
+
+/** Silence round a sound, since a speaker that is waking or closing clips. */
+export const LEAD_MS = 150;
+const TAIL_MS = 80;
+
+/** Bounds a file at about 3 MB, however long the message. */
+export const LONGEST_CLIP_MS = 60_000;
+
+/** About what the change of file takes; it is left out of the gap it falls in. */
+export const HANDOVER_MS = 30;
+
+/** Where to end the clip that begins at `first`: after its last widest gap. */
+function cutAfter(spans: readonly Span[], first: number): number {
+  const fromMs = spans[first].startMs;
+  if (endOf(spans[spans.length - 1]) - fromMs <= LONGEST_CLIP_MS) {
+    return spans.length;
+  }
+  let cut = first + 1;
+  let widestMs = 0;
+  for (let next = cut; next < spans.length; next++) {
+    if (endOf(spans[next - 1]) - fromMs > LONGEST_CLIP_MS) break;
+    const gapMs = Math.round(spans[next].startMs - endOf(spans[next - 1]));
+    // The 1 ms of slack keeps rounding from ranking equal gaps.
+    if (gapMs >= widestMs - 1) [cut, widestMs] = [next, gapMs];
+  }
+  return cut;
+}
+
+/** Splits a timeline into files, between words where it can. */
+export function clipsOf(spans: readonly Span[]): Clip[] {
+  const clips: Clip[] = [];
+  let zeroMs = (spans[0]?.startMs ?? 0) - LEAD_MS;
+  for (let first = 0; first < spans.length;) {
+    const cut = cutAfter(spans, first);
+    const lastEndMs = endOf(spans[cut - 1]);
+    const halfGapMs =
+      cut < spans.length
+        ? (spans[cut].startMs - lastEndMs - HANDOVER_MS) / 2
+        : TAIL_MS;
+    clips.push({
+      spans: spans
+        .slice(first, cut)
+        .map((span) => ({ ...span, startMs: span.startMs - zeroMs })),
+      totalMs: lastEndMs + halfGapMs - zeroMs,
+    });
+    zeroMs = lastEndMs + halfGapMs + HANDOVER_MS;
+    first = cut;
+  }
+  return clips;
+}
