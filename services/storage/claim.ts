@@ -1,0 +1,4 @@
+/** A phone runs one copy of the app, so the database is always ours. */
+export function claimDatabase(): Promise<boolean> {
+  return Promise.resolve(true);
+}

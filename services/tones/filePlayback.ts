@@ -1,0 +1,53 @@
+import type { Span } from '@/core/morse/timing';
+import { clipsOf, type Clip } from '@/core/tone/clips';
+
+import { enterPlaybackMode } from './audioSession';
+import { loadClip, type ClipPlayer } from './clipPlayer';
+import { openFileShelf } from './fileShelf';
+import { createToneCache, type ToneCache } from './toneCache';
+import type { Ending, Sound } from './toneSource';
+
+export interface FilePlayback {
+  readonly ending: Promise<Ending>;
+  stop(fadeMs: number): void;
+}
+
+let cache: ToneCache | undefined;
+
+/** Plays a timeline file by file, with only the next one rendered ahead. */
+export function playFiles(spans: readonly Span[], sound: Sound): FilePlayback {
+  let stopped = false;
+  let current: ClipPlayer | undefined;
+  let next: ClipPlayer | undefined;
+
+  function load(clip: Clip | undefined): ClipPlayer | undefined {
+    cache ??= createToneCache(openFileShelf());
+    return clip && loadClip(cache(clip, sound), clip, sound.volume);
+  }
+
+  function stop(fadeMs: number): void {
+    stopped = true;
+    current?.close(fadeMs);
+    next?.close(0);
+  }
+
+  async function run(): Promise<Ending> {
+    await enterPlaybackMode();
+    const clips = clipsOf(spans);
+    for (let index = 0; index < clips.length && !stopped; index++) {
+      const previous = current;
+      current = next ?? load(clips[index]);
+      const playing = current?.play();
+      previous?.close(0);
+      next = load(clips[index + 1]);
+      const ending = await playing;
+      if (ending && ending !== 'finished') return ending;
+    }
+    return stopped ? 'stopped' : 'finished';
+  }
+
+  const ending = run()
+    .catch((): Ending => 'failed')
+    .finally(() => stop(0));
+  return { ending, stop };
+}

@@ -1,0 +1,11 @@
+import type { FileShelf } from './toneCache';
+
+/** A browser has no cache folder, so tone files are blobs. */
+export function openFileShelf(): FileShelf {
+  return {
+    write: (bytes) =>
+      URL.createObjectURL(new Blob([bytes], { type: 'audio/wav' })),
+    has: () => true,
+    remove: (uri) => URL.revokeObjectURL(uri),
+  };
+}

@@ -1,0 +1,28 @@
+import type { Span } from '@/core/morse/timing';
+import type { Voice } from '@/core/tone/styles';
+
+export interface Sound extends Voice {
+  readonly volume: number;
+}
+
+export type Ending =
+  | 'finished'
+  /** By `stop`, another `play` or the key. */
+  | 'stopped'
+  /** By a call, another app's audio or unplugged headphones. */
+  | 'interrupted'
+  | 'failed';
+
+/** All that the app sounds. Only one thing sounds at a time. */
+export interface ToneSource {
+  /** Plays tones whose timing is known. Never rejects. */
+  play(spans: readonly Span[], sound: Sound): Promise<Ending>;
+  stop(): void;
+  /** Readies the key's tone, or changes its sound. */
+  wakeKey(sound: Sound): void;
+  restKey(): void;
+  keyDown(): void;
+  keyUp(): void;
+  /** Reports a call or the like while the key is awake. Returns the undo. */
+  onInterruption(listener: () => void): () => void;
+}

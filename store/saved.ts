@@ -1,0 +1,109 @@
+import { create } from 'zustand';
+
+import type { LessonRecord } from '@/core/course/outcome';
+import type { SavedMessage } from '@/core/records/message';
+import { NO_PROGRESS } from '@/core/records/progress';
+import { INITIAL_SETTINGS, type Settings } from '@/core/records/settings';
+import type { Course, Repository } from '@/services/storage/repository';
+
+import { showNotice } from './notice';
+
+/** What the database holds, as last read. */
+interface Saved {
+  readonly settings: Settings;
+  readonly course: Course;
+  /** The newest pages only. Null until they are first asked for. */
+  readonly messages: readonly SavedMessage[] | null;
+}
+
+const MESSAGES_PER_PAGE = 12;
+
+export const useSaved = create<Saved>(() => ({
+  settings: INITIAL_SETTINGS,
+  course: { progress: NO_PROGRESS, stats: [], sessions: [], highestPlayed: 0 },
+  messages: null,
+}));
+
+let repository: Repository;
+let messagesWanted = 0;
+/** The settings to fall back to if a write fails. */
+let storedSettings = INITIAL_SETTINGS;
+
+export async function loadSaved(opened: Repository): Promise<void> {
+  repository = opened;
+  messagesWanted = 0;
+  storedSettings = await repository.settings();
+  const course = await repository.course();
+  useSaved.setState({ settings: storedSettings, course, messages: null });
+}
+
+async function written(write: Promise<void>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch {
+    showNotice('writeFailed');
+    return false;
+  }
+}
+
+/** Takes effect at once, and is taken back if it cannot be saved. */
+export async function changeSettings(change: Partial<Settings>): Promise<void> {
+  const settings = { ...useSaved.getState().settings, ...change };
+  useSaved.setState({ settings });
+  if (await written(repository.saveSettings(settings))) {
+    storedSettings = settings;
+  } else if (useSaved.getState().settings === settings) {
+    useSaved.setState({ settings: storedSettings });
+  }
+}
+
+/** Counts as done only once it is read back, so the next lesson builds on it. */
+function writeCourse(write: Promise<void>): Promise<boolean> {
+  return written(
+    write.then(async () => {
+      useSaved.setState({ course: await repository.course() });
+    }),
+  );
+}
+
+export function saveLesson(record: LessonRecord): Promise<boolean> {
+  return writeCourse(repository.saveLesson(record));
+}
+
+export async function resetCourse(): Promise<void> {
+  if (await writeCourse(repository.resetCourse())) showNotice('progressReset');
+}
+
+async function readMessages(): Promise<void> {
+  try {
+    useSaved.setState({ messages: await repository.messages(messagesWanted) });
+  } catch {
+    showNotice('readFailed');
+  }
+}
+
+export function loadNewestMessages(): Promise<void> {
+  messagesWanted = MESSAGES_PER_PAGE;
+  return readMessages();
+}
+
+export async function loadOlderMessages(): Promise<void> {
+  if (useSaved.getState().messages?.length !== messagesWanted) return;
+  messagesWanted += MESSAGES_PER_PAGE;
+  await readMessages();
+}
+
+async function writeMessages(write: Promise<void>): Promise<boolean> {
+  const done = await written(write);
+  if (done && messagesWanted > 0) await readMessages();
+  return done;
+}
+
+export function addMessage(message: SavedMessage): Promise<boolean> {
+  return writeMessages(repository.addMessage(message));
+}
+
+export function deleteMessage(id: string): Promise<boolean> {
+  return writeMessages(repository.deleteMessage(id));
+}
