@@ -1,0 +1,65 @@
+import '@/i18n';
+
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { FaultPage } from '@/components/common/FaultPage';
+import { NoticeBar } from '@/components/common/NoticeBar';
+import { useNoticeBar } from '@/hooks/useNoticeBar';
+import { useStartUp } from '@/hooks/useStartUp';
+import { colour } from '@/theme';
+
+import { Navigation } from './Navigation';
+
+function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FaultPage
+      title={t('faults.crashed.title')}
+      body={t('faults.crashed.body')}
+      action={t('backToLearn')}
+      onAction={resetErrorBoundary}
+    />
+  );
+}
+
+function Notices(): ReactElement | null {
+  const notice = useNoticeBar();
+  return notice && <NoticeBar {...notice} />;
+}
+
+function Started(): ReactElement | null {
+  const { t } = useTranslation();
+  const { state, retry } = useStartUp();
+  if (state === 'opening') return null;
+  if (state === 'ready') return <Navigation />;
+  return (
+    <FaultPage
+      title={t(`faults.${state}.title`)}
+      body={t(`faults.${state}.body`)}
+      action={t('tryAgain')}
+      onAction={retry}
+    />
+  );
+}
+
+export function Root(): ReactElement {
+  return (
+    <View style={{ flex: 1, backgroundColor: colour.page }}>
+      <StatusBar style="light" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary FallbackComponent={Crashed}>
+          <Started />
+        </ErrorBoundary>
+        <Notices />
+      </SafeAreaProvider>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { DISABLED_OPACITY, PRESSED_OPACITY, size } from '@/theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+/** Whatever is tapped: large enough for a thumb, and dimmed while pressed. */
+export function Tappable({ style, ...rest }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});
