@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+
+/** A tone as it reached the speaker. Its length is taken at half height. */
+export interface HeardTone {
+  source: 'file' | 'key';
+  startMs: number;
+  durationMs: number;
+  peak: number;
+  /** The largest step between two samples, as a share of the peak. */
+  step: number;
+  /** The root mean square of the samples. */
+  rms: number;
+  sampleRate: number;
+}
+
+const WORKLET = `
+registerProcessor('ear', class extends AudioWorkletProcessor {
+  previous = 0;
+  tone = null;
+  frame = 0;
+  process([[samples = new Float32Array(128)]]) {
+    for (const sample of samples) {
+      const loud = Math.abs(sample) > 0.002;
+      if (loud && !this.tone) {
+        this.tone = { first: this.frame, peak: 0, step: 0, energy: 0 };
+        this.port.postMessage(null);
+      }
+      const { tone } = this;
+      if (tone) {
+        if (loud) tone.last = this.frame;
+        tone.peak = Math.max(tone.peak, Math.abs(sample));
+        tone.step = Math.max(tone.step, Math.abs(sample - this.previous));
+        tone.energy += sample * sample;
+        if (this.frame - tone.last > 0.003 * sampleRate) {
+          const frames = tone.last - tone.first + 1;
+          this.port.postMessage({
+            startMs: (1000 * tone.first) / sampleRate,
+            durationMs: (1000 * frames) / sampleRate - 5,
+            peak: tone.peak,
+            step: tone.step / tone.peak,
+            rms: Math.sqrt(tone.energy / frames),
+            sampleRate,
+          });
+          this.tone = null;
+        }
+      }
+      this.previous = sample;
+      this.frame++;
+    }
+    return true;
+  }
+});`;
+
+/** Routes media elements and the audio graph through a recorder. */
+const TAP = `(() => {
+  const ear = (window.ear = { tones: [], sounding: {}, media: [], engines: [] });
+  const url = URL.createObjectURL(new Blob([${JSON.stringify(WORKLET)}], { type: 'text/javascript' }));
+  const connect = AudioNode.prototype.connect;
+  const recorder = async (context, source) => {
+    await context.audioWorklet.addModule(url);
+    const node = new AudioWorkletNode(context, 'ear');
+    node.port.onmessage = ({ data }) => {
+      ear.sounding[source] = !data;
+      if (data) ear.tones.push({ source, ...data });
+    };
+    connect.call(node, context.destination);
+    return node;
+  };
+  AudioNode.prototype.connect = function (target, ...rest) {
+    if (this instanceof GainNode && target instanceof AudioDestinationNode) {
+      ear.engines.push(this.context);
+      recorder(this.context, 'key').then((node) => connect.call(this, node));
+    }
+    return connect.call(this, target, ...rest);
+  };
+  const room = new AudioContext({ latencyHint: 'playback' });
+  const files = recorder(room, 'file');
+  const play = HTMLMediaElement.prototype.play;
+  HTMLMediaElement.prototype.play = function () {
+    room.resume();
+    const source = room.createMediaElementSource(this);
+    files.then((node) => connect.call(source, node));
+    ear.media.push(this);
+    return play.call(this);
+  };
+})()`;
+
+export async function installEar(page: Page) {
+  await page.addInitScript(TAP);
+}
+
+/** The tones that ended since the last call. */
+export function takeTones(page: Page): Promise<HeardTone[]> {
+  return page.evaluate('ear.tones.splice(0)');
+}
+
+export function isSounding(page: Page): Promise<boolean> {
+  return page.evaluate('Object.values(ear.sounding).some(Boolean)');
+}
+
+export async function waitUntilSounding(page: Page) {
+  await page.waitForFunction('Object.values(ear.sounding).some(Boolean)');
+}
+
+/** Waits for a file to play to its end, and returns what it sounded. */
+export async function hearFile(
+  page: Page,
+  timeout = 15_000,
+): Promise<HeardTone[]> {
+  await page.waitForFunction(
+    `ear.tones.some((tone) => tone.source === 'file') &&
+      !ear.sounding.file && ear.media.every((media) => media.paused)`,
+    null,
+    { timeout },
+  );
+  return (await takeTones(page)).filter((tone) => tone.source === 'file');
+}
+
+/** The system pausing our sound, as it does for a call. */
+export async function interruptSound(page: Page) {
+  await page.evaluate('ear.media.at(-1).pause()');
+}
+
+export function gapsBetween(tones: HeardTone[]) {
+  return tones
+    .slice(1)
+    .map((tone, i) => tone.startMs - tones[i].startMs - tones[i].durationMs);
+}
+
+/** How a tone's largest sample step compares with a steady sine's. */
+export function clickRatio(tone: HeardTone, hz = 600) {
+  return tone.step / (2 * Math.sin((Math.PI * hz) / tone.sampleRate));
+}
