@@ -1,13 +1,15 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type StackRoutes = {
   Tabs: undefined;
   Lesson: undefined;
   LessonResult: undefined;
   Playback: undefined;
-  Tree: { char: string | null };
+  Tree: { pattern: string };
 };
 
-/** The screens in the tabs get these too, and reach the stack through them. */
-export type ScreenProps<Name extends keyof StackRoutes = 'Tabs'> =
-  NativeStackScreenProps<StackRoutes, Name>;
+/** The stack above the tabs. From a tab, its actions bubble up to it. */
+export function useStack(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}

@@ -5,7 +5,7 @@ import { tierDotMs } from '@/core/keying/tiers';
 import { patternOf } from '@/core/morse/table';
 import { patternSpans, type Span } from '@/core/morse/timing';
 import { tones } from '@/services/tones';
-import type { Ending, Sound } from '@/services/tones/toneSource';
+import type { Ending } from '@/services/tones/toneSource';
 import { showNotice } from '@/store/notice';
 import { useSaved } from '@/store/saved';
 
@@ -13,10 +13,9 @@ import { useForeground } from './useForeground';
 
 export interface Player {
   readonly playing: boolean;
-  /** Plays in the saved sound, or with parts of it overridden. */
-  play(spans: readonly Span[], sound?: Partial<Sound>): Promise<Ending>;
+  play(spans: readonly Span[]): Promise<Ending>;
   /** Plays one character at the tier's speed. */
-  playChar(char: string, sound?: Partial<Sound>): Promise<Ending>;
+  playChar(char: string): Promise<Ending>;
   stop(): void;
 }
 
@@ -25,9 +24,9 @@ export function usePlayer(): Player {
   const [playing, setPlaying] = useState(false);
   const latest = useRef<Promise<Ending> | null>(null);
 
-  const play = useCallback<Player['play']>(async (spans, sound) => {
+  const play = useCallback<Player['play']>(async (spans) => {
     const { settings } = useSaved.getState();
-    const started = tones.play(spans, { ...settings, ...sound });
+    const started = tones.play(spans, settings);
     latest.current = started;
     setPlaying(true);
     const ending = await started;
@@ -40,9 +39,9 @@ export function usePlayer(): Player {
   }, []);
 
   const playChar = useCallback<Player['playChar']>(
-    (char, sound) => {
+    (char) => {
       const dotMs = tierDotMs(useSaved.getState().settings.tier);
-      return play(patternSpans(patternOf(char), dotMs), sound);
+      return play(patternSpans(patternOf(char), dotMs));
     },
     [play],
   );

@@ -76,6 +76,7 @@ export const size = {
 export const glow = {
   header: `0 0 18px ${wash(palette.cyan, 0.6)}`,
   control: `0 0 10px ${wash(palette.cyan, 0.5)}`,
+  node: `0 0 10px 3px ${wash(palette.cyan, 0.6)}`,
 } as const;
 
 export const PRESSED_OPACITY = 0.7;

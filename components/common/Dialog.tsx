@@ -8,37 +8,32 @@ import { Card } from './Card';
 import { Label } from './Label';
 
 interface Props {
-  readonly title: string;
-  readonly body: string;
-  readonly keepLabel: string;
-  readonly destroyLabel: string;
+  readonly words: Readonly<
+    Record<'title' | 'body' | 'keep' | 'destroy', string>
+  >;
   readonly onKeep: () => void;
   readonly onDestroy: () => void;
 }
 
 /** Asks before something is lost. The system's alert does not exist on web. */
-export function Dialog(props: Props): ReactElement {
+export function Dialog({ words, onKeep, onDestroy }: Props): ReactElement {
   return (
     <Modal
       transparent
       statusBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onKeep}
+      aria-label={words.title}
+      onRequestClose={onKeep}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
         <Card style={styles.card}>
           <Label role="heading" kind="title" centred>
-            {props.title}
+            {words.title}
           </Label>
           <Label tint={colour.second} centred>
-            {props.body}
+            {words.body}
           </Label>
-          <Button label={props.keepLabel} onPress={props.onKeep} />
-          <Button
-            look="danger"
-            label={props.destroyLabel}
-            onPress={props.onDestroy}
-          />
+          <Button label={words.keep} onPress={onKeep} />
+          <Button look="danger" label={words.destroy} onPress={onDestroy} />
         </Card>
       </ScrollView>
     </Modal>

@@ -19,6 +19,8 @@ type Gap = '' | ' ' | '/';
 export interface KeyedLetter {
   readonly pattern: string;
   readonly presses: readonly Span[];
+  /** The tier's dot when it was keyed. */
+  readonly dotMs: number;
 }
 
 export interface Keyer {
@@ -100,8 +102,8 @@ function withMark(
   const earlier = keyer.letters.slice(-LETTERS_KEPT);
   const before = next.transcript.open === '' ? undefined : earlier.pop();
   const presses = pressesAfter(before?.presses ?? []);
-  const letters = [...earlier, { pattern: transcript.open, presses }];
-  return { ...next, transcript, letters };
+  const letter = { pattern: transcript.open, presses, dotMs: keyer.dotMs };
+  return { ...next, transcript, letters: [...earlier, letter] };
 }
 
 function released(keyer: Keyer, startMs: number, atMs: number): Keyer {
@@ -150,7 +152,6 @@ export function stepKeyer(keyer: Keyer, event: KeyerEvent): Keyer {
       return newKeyer(dotMs);
     case 'speed':
       if (event.dotMs === dotMs) return keyer;
-      // Letters keyed at the old speed would be drawn and coached wrongly.
-      return { ...settled(keyer, ' '), dotMs: event.dotMs, letters: [] };
+      return { ...settled(keyer, ' '), dotMs: event.dotMs };
   }
 }

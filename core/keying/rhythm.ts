@@ -1,9 +1,9 @@
 import {
   DASH_FROM_DOTS,
   endOf,
+  lengthOf,
   patternSpans,
   wpmAt,
-  type Span,
 } from '@/core/morse/timing';
 
 import type { KeyedLetter } from './keyer';
@@ -24,15 +24,13 @@ export interface RhythmHint {
 /** A habit is judged on this many presses: one slip is not worth a hint. */
 const PRESSES_JUDGED = { least: 12, most: 20 } as const;
 const LEAST_IN_GROUP = 3;
+/** Misreading this share of a hand's dots, or of its dashes, is a habit. */
+const MISSED_SHARE = 1 / 3;
 /** Long and short count as two kinds when this far apart. */
-const DISTINCT_RATIO = 1.8;
+const DISTINCT_RATIO = 1.7;
 /** E and T are about a fifth of real text. */
 const MOSTLY_SINGLE_MARKS = 0.8;
 const LONGEST_PATTERN = 5;
-
-function lengthOf(spans: readonly Span[]): number {
-  return endOf(spans[spans.length - 1]) - spans[0].startMs;
-}
 
 function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -47,14 +45,14 @@ export function measuredWpm(letters: readonly KeyedLetter[]): number | null {
   return keyedMs > 0 ? wpmAt(keyedMs / dots) : null;
 }
 
-/** The typical short and long length, between which the tier's 2d must fall. */
+/** A hand's longer shorts and shorter longs, between which the tier's 2d must fall. */
 interface Divide {
   readonly shortMs: number;
   readonly longMs: number;
 }
 
-function median(sorted: readonly number[]): number {
-  return sorted[Math.floor(sorted.length / 2)];
+function quantile(sorted: readonly number[], share: number): number {
+  return sorted[Math.floor(sorted.length * share)];
 }
 
 function ascending(values: readonly number[]): number[] {
@@ -70,8 +68,8 @@ function divideOf(lengthsMs: readonly number[]): Divide | null {
   for (let index = cut; index <= sorted.length - LEAST_IN_GROUP; index++) {
     if (stepAt(index) > stepAt(cut)) cut = index;
   }
-  const shortMs = median(sorted.slice(0, cut));
-  const longMs = median(sorted.slice(cut));
+  const shortMs = quantile(sorted.slice(0, cut), 1 - MISSED_SHARE);
+  const longMs = quantile(sorted.slice(cut), MISSED_SHARE);
   return longMs >= DISTINCT_RATIO * shortMs ? { shortMs, longMs } : null;
 }
 
@@ -94,9 +92,10 @@ function bestTier(divides: readonly (Divide | null)[]): Tier | null {
 
 /** Looks at the hand by its own rhythm, and says where the tier misreads it. */
 export function rhythmHint(
-  letters: readonly KeyedLetter[],
+  keyed: readonly KeyedLetter[],
   tier: Tier,
 ): RhythmHint | null {
+  const letters = keyed.filter(({ dotMs }) => dotMs === tierDotMs(tier));
   const presses = letters
     .flatMap((letter) => letter.presses)
     .slice(-PRESSES_JUDGED.most);
@@ -106,6 +105,8 @@ export function rhythmHint(
   const gapsMs = presses
     .slice(1)
     .map((press, index) => press.startMs - endOf(presses[index]));
+  // Letters from the Dot and Dash buttons all start at zero, and have no rhythm.
+  if (gapsMs.some((gapMs) => gapMs < 0)) return null;
   const hint = (fault: RhythmFault, gaps: Divide | null): RhythmHint => {
     const best = marks || gaps ? bestTier([marks, gaps]) : null;
     return { fault, tier: best === tier ? null : best };
@@ -126,6 +127,6 @@ export function rhythmHint(
   const recent = lengths.slice(-PRESSES_JUDGED.least);
   const singles = recent.filter((length) => length === 1).length;
   if (singles < MOSTLY_SINGLE_MARKS * PRESSES_JUDGED.least) return null;
-  const shortMs = median(ascending(gapsMs));
+  const shortMs = quantile(ascending(gapsMs), 0.5);
   return hint('lettersFallApart', { shortMs, longMs: Infinity });
 }

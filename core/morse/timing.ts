@@ -35,6 +35,12 @@ export function endOf(span: Span): number {
   return span.startMs + span.durationMs;
 }
 
+/** From the first start to the last end. */
+export function lengthOf(spans: readonly Span[]): number {
+  const last = spans.at(-1);
+  return last ? endOf(last) - spans[0].startMs : 0;
+}
+
 export function markOf(durationMs: number, dotMs: number): MorseMark {
   return durationMs < DASH_FROM_DOTS * dotMs ? '.' : '-';
 }

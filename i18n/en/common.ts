@@ -9,7 +9,8 @@ export const common = {
   clear: 'Clear',
   copy: 'Copy',
   saveMessage: 'Save message',
-  cancel: 'Cancel',
+  back: 'Back',
+  level: 'Level {{level}}',
   tryAgain: 'Try again',
   wpm: '{{wpm}} WPM',
   xp: '+{{xp}} XP',
@@ -32,7 +33,6 @@ export const common = {
     buzz: 'Buzz',
   },
   farnsworth: 'Farnsworth spacing',
-  vibration: 'Vibration',
   notices: {
     copied: 'Copied.',
     messageSaved: 'Saved. Find it in Playback, on the Key tab.',
