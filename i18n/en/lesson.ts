@@ -1,1 +1,43 @@
-export const lesson = {} as const;
+export const lesson = {
+  title: 'Lesson',
+  exit: 'Exit lesson',
+  skip: 'Skip',
+  progress: 'Lesson progress',
+  meet: 'Listen to the new character',
+  tryIt: 'Key it as often as you like. This part is not scored.',
+  listen: 'Key what you hear',
+  replayed: 'Replayed, so this one earns no XP.',
+  right: 'Correct',
+  wrong: 'Wrong',
+  target: 'Target',
+  you: 'You',
+  replay: 'Replay',
+  done: 'Done',
+  next: 'Next',
+  keyedInstead: 'You keyed {{char}}.',
+  mistakes: {
+    tooLong: 'Press {{press}} was too long for a dot.',
+    tooShort: 'Press {{press}} was too short for a dash.',
+    count_one: 'This one takes 1 press, not {{keyed}}.',
+    count_other: 'This one takes {{count}} presses, not {{keyed}}.',
+  },
+  spokenVerdict: '{{outcome}}. {{char}}: {{pattern}}. {{reason}}',
+  holds: {
+    muted: {
+      title: 'The volume is at zero',
+      body: 'Lessons are by ear, so you need to hear them.',
+      action: 'Turn volume up',
+    },
+    interrupted: {
+      title: 'Paused',
+      body: 'Something else took over the sound. The prompt will play again at no cost.',
+      action: 'Resume',
+    },
+  },
+  leave: {
+    title: 'Leave this lesson?',
+    body: 'Your answers so far will not be saved.',
+    keep: 'Keep going',
+    destroy: 'Leave',
+  },
+} as const;

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Label } from '@/components/common/Label';
+import { Row } from '@/components/common/Row';
+import { Tappable } from '@/components/common/Tappable';
+import { charactersAt } from '@/core/course/koch';
+import {
+  MASTERIES,
+  masteryOf,
+  statFor,
+  type Mastery,
+} from '@/core/course/mastery';
+import type { CharStat } from '@/core/records/progress';
+import { colour, radius, size, space, wash } from '@/theme';
+
+const LOOKS: Readonly<Record<Mastery, { tint: string; icon: IconName }>> = {
+  new: { tint: colour.second, icon: 'ellipse-outline' },
+  weak: { tint: colour.wrong, icon: 'alert-circle' },
+  fair: { tint: colour.accent, icon: 'trending-up' },
+  strong: { tint: colour.earned, icon: 'star' },
+};
+
+interface Props {
+  readonly level: number;
+  readonly stats: readonly CharStat[];
+  readonly onHear: (char: string) => void;
+}
+
+/** The level's characters, tinted by how well each is known. */
+export function KnownCharacters({ level, stats, onHear }: Props): ReactElement {
+  const { t } = useTranslation('learn');
+  return (
+    <>
+      <Row wraps>
+        {charactersAt(level).map((char) => {
+          const mastery = masteryOf(statFor(stats, char));
+          const { tint, icon } = LOOKS[mastery];
+          return (
+            <Tappable
+              key={char}
+              aria-label={t('hearKnown', {
+                char,
+                mastery: t(`mastery.${mastery}`),
+              })}
+              onPress={() => onHear(char)}
+              style={[
+                styles.tile,
+                { borderColor: tint, backgroundColor: wash(tint, 0.08) },
+              ]}
+            >
+              <Label kind="title" tint={tint}>
+                {char}
+              </Label>
+              <Icon name={icon} tint={tint} size={11} />
+            </Tappable>
+          );
+        })}
+      </Row>
+      <Row wraps aria-hidden style={styles.legend}>
+        {MASTERIES.map((mastery) => (
+          <View key={mastery} style={styles.entry}>
+            <Icon
+              name={LOOKS[mastery].icon}
+              tint={LOOKS[mastery].tint}
+              size={12}
+            />
+            <Label kind="caption" tint={colour.quiet}>
+              {t(`mastery.${mastery}`)}
+            </Label>
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 53,
+    minHeight: 56,
+    borderRadius: radius.control,
+    borderWidth: size.outline,
+  },
+  legend: { columnGap: space.md, marginLeft: space.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Label } from '@/components/common/Label';
+import { colour, space } from '@/theme';
+
+interface Props {
+  readonly hold: 'muted' | 'interrupted';
+  readonly onPress: () => void;
+}
+
+/** Stands in the middle band while the lesson cannot be heard. */
+export function HoldCard({ hold, onPress }: Props): ReactElement {
+  const { t } = useTranslation('lesson');
+  return (
+    <Card role="alert" style={styles.card}>
+      <Icon
+        name={hold === 'muted' ? 'volume-mute' : 'pause-circle'}
+        tint={colour.accent}
+        size={48}
+      />
+      <Label kind="heading" centred tight>
+        {t(`holds.${hold}.title`)}
+      </Label>
+      <Label kind="detail" tint={colour.second} centred tight>
+        {t(`holds.${hold}.body`)}
+      </Label>
+      <Button label={t(`holds.${hold}.action`)} onPress={onPress} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { CharTile } from '@/components/common/CharTile';
+import { Label } from '@/components/common/Label';
+import { stretch } from '@/components/common/Row';
+import { newestAt } from '@/core/course/koch';
+import type { Outcome } from '@/core/course/outcome';
+import { PASS_ACCURACY } from '@/core/course/scoring';
+import { colour, space } from '@/theme';
+
+interface Props {
+  readonly outcome: Outcome;
+  readonly onHear: (char: string) => void;
+}
+
+/** What the lesson did for the course. */
+export function StandingCard({ outcome, onHear }: Props): ReactElement {
+  const { t } = useTranslation('result');
+  const { standing, progress } = outcome;
+  const char = newestAt(progress.level);
+  const tint = standing === 'failed' ? undefined : colour.earned;
+  return (
+    <Card tint={tint} style={styles.card}>
+      <View style={stretch}>
+        <Label kind="heading" tint={tint}>
+          {t(`standings.${standing}.title`)}
+        </Label>
+        <Label kind="detail" tint={colour.second}>
+          {t(`standings.${standing}.body`, {
+            level: progress.level,
+            char,
+            pass: PASS_ACCURACY,
+          })}
+        </Label>
+      </View>
+      {standing === 'unlocked' && (
+        <CharTile char={char} tint={tint} onPress={onHear} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.md,
+  },
+});
