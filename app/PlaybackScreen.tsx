@@ -1,12 +1,160 @@
-import type { ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { GlowHeader } from '@/components/common/GlowHeader';
+import { IconButton } from '@/components/common/IconButton';
+import { Label } from '@/components/common/Label';
 import { Page } from '@/components/common/Page';
+import { Row, stretch } from '@/components/common/Row';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { SliderCard } from '@/components/common/SliderCard';
+import { SwitchCard } from '@/components/common/SwitchCard';
+import { ToneStyleCard } from '@/components/common/ToneStyleCard';
+import { CodePreview } from '@/components/playback/CodePreview';
+import { MessageField } from '@/components/playback/MessageField';
+import { MessageRow } from '@/components/playback/MessageRow';
+import type { SavedMessage } from '@/core/records/message';
+import { SETTING_RANGES } from '@/core/records/settings';
+import { saveText } from '@/hooks/textActions';
+import { usePlayback } from '@/hooks/usePlayback';
+import { loadDraft, typeDraft, useDraft } from '@/store/draft';
+import {
+  changeSettings,
+  deleteMessage,
+  loadOlderMessages,
+  useSaved,
+} from '@/store/saved';
+import { colour, space } from '@/theme';
 
-export function PlaybackScreen(): ReactElement {
+import { useStack } from './routes';
+
+function Composer(): ReactElement {
+  const { t } = useTranslation(['playback', 'common']);
+  const { text, replaced } = useDraft();
+  const { length, glyphs, playable, playing, play, stop } = usePlayback();
   return (
-    <Page>
-      <GlowHeader title="Playback" />
-    </Page>
+    <Card>
+      <MessageField text={text} length={length} onChange={typeDraft} />
+      {replaced !== null && (
+        <Button
+          small
+          look="quiet"
+          icon="arrow-undo"
+          label={t('restore')}
+          onPress={() => typeDraft(replaced)}
+        />
+      )}
+      <CodePreview glyphs={glyphs} />
+      <Row>
+        <Button
+          icon="play"
+          label={t('play')}
+          disabled={!playable}
+          onPress={play}
+          style={stretch}
+        />
+        <Button
+          look="secondary"
+          icon="stop"
+          label={t('stop')}
+          disabled={!playing}
+          onPress={stop}
+          style={stretch}
+        />
+      </Row>
+      <Button
+        small
+        look="quiet"
+        icon="bookmark-outline"
+        label={t('common:saveMessage')}
+        disabled={glyphs.length === 0}
+        onPress={() => saveText(text, 'typed')}
+      />
+    </Card>
   );
 }
+
+function Controls(): ReactElement {
+  const { t } = useTranslation(['playback', 'common']);
+  const settings = useSaved((saved) => saved.settings);
+  return (
+    <View style={styles.spaced}>
+      <Composer />
+      <SliderCard
+        title={t('speed')}
+        range={SETTING_RANGES.playbackWpm}
+        value={settings.playbackWpm}
+        format={(wpm) => t('common:wpm', { wpm })}
+        onCommit={(playbackWpm) => changeSettings({ playbackWpm })}
+      />
+      <ToneStyleCard
+        chosen={settings.toneStyle}
+        onChoose={(toneStyle) => changeSettings({ toneStyle })}
+      />
+      <SwitchCard
+        title={t('common:farnsworth')}
+        on={settings.farnsworth}
+        onChange={(farnsworth) => changeSettings({ farnsworth })}
+      />
+      <SectionTitle title={t('saved')} />
+    </View>
+  );
+}
+
+export function PlaybackScreen(): ReactElement {
+  const navigation = useStack();
+  const { t } = useTranslation(['playback', 'common']);
+  const messages = useSaved((saved) => saved.messages);
+  const list = useRef<FlatList<SavedMessage>>(null);
+  const load = useCallback((text: string) => {
+    loadDraft(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, []);
+  return (
+    <GestureHandlerRootView>
+      <Page pushed>
+        <GlowHeader
+          title={t('title')}
+          left={
+            <IconButton
+              icon="chevron-back"
+              label={t('common:back')}
+              onPress={navigation.goBack}
+            />
+          }
+        />
+        <FlatList
+          ref={list}
+          data={messages}
+          initialNumToRender={1}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          automaticallyAdjustKeyboardInsets
+          removeClippedSubviews={false}
+          contentContainerStyle={styles.spaced}
+          ListHeaderComponent={Controls}
+          ListEmptyComponent={
+            messages && (
+              <Card>
+                <Label tint={colour.second} centred>
+                  {t('empty')}
+                </Label>
+              </Card>
+            )
+          }
+          renderItem={({ item }) => (
+            <MessageRow message={item} onLoad={load} onDelete={deleteMessage} />
+          )}
+          onEndReached={loadOlderMessages}
+        />
+      </Page>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { gap: space.sm } });
