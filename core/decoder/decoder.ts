@@ -1,18 +1,15 @@
-import { dotMsAt, markOf, wpmAt } from '@/core/morse/timing';
-import {
-  EMPTY_TRANSCRIPT,
-  transcribe,
-  type MorseSymbol,
-} from '@/core/morse/transcript';
+import { wpmAt } from '@/core/morse/timing';
 
-import {
-  FRAME_MS,
-  SILENCE_DB,
-  TRACE_FRAMES,
-  type Reading,
-  type TraceFrame,
-} from './reading';
+import type { Band, Source, Tuning } from './band';
+import { FLOOR_FRAMES } from './floor';
+import { follow, hearStranger, type Following, type Scene } from './follower';
+import { amplitudeOf } from './math';
+import { createMeter } from './meter';
+import { cleared, closed, EMPTY_NOTEBOOK, lastMarkOf } from './notebook';
+import { FRAME_MS, SILENCE_DB, type Reading } from './reading';
 import { SENSITIVITY, thresholdDbAt } from './sensitivity';
+import { createLevelInput, createSampleInput } from './sources';
+import { HISTORY_FRAMES } from './spectrogram';
 
 export type { Reading } from './reading';
 
@@ -27,6 +24,7 @@ export interface Decoder {
   push(samples: Float32Array): void;
   /** Takes stored levels, one for every 20 ms, in place of samples. */
   pushLevels(levelsDb: ArrayLike<number>): void;
+  /** Applies to the sound that follows. */
   setSensitivity(sensitivity: number): void;
   /** Closes the last letter. More sound may follow, as a new word. */
   stop(): void;
@@ -35,70 +33,187 @@ export interface Decoder {
   read(): Reading;
 }
 
+/** The last seconds are read again this often: every 160 ms. */
+const FRAMES_PER_TURN = 8;
+const IDLE_MS = 10_000;
+const TOO_FAST_WPM = 27;
+/** For this long after its last mark, a sender holds the meter. */
+const ACTIVE_MS = 3000;
+/** The meter's pitch while there is no tone at all. */
+const RESTING_HZ = 600;
+const TURNS_PER_FAINT_CHECK = 6;
+/** A signal is faint when a lower line finds this many times as many marks. */
+const FAINT_FACTOR = 1.25;
+
+/** Which pitch, by rank, is tried how. Each turn takes the next few. */
+const AUDITIONS: readonly (readonly [number, Tuning['mode']])[] = [
+  [0, 'narrow'],
+  [1, 'narrow'],
+  [0, 'wide'],
+  [2, 'narrow'],
+  [0, 'narrow'],
+  [1, 'narrow'],
+  [0, 'clicks'],
+  [3, 'narrow'],
+];
+
 export function createDecoder({
   sampleRate,
   sensitivity = SENSITIVITY.default,
 }: DecoderOptions): Decoder {
-  const frameLength = Math.round((sampleRate * FRAME_MS) / 1000);
-  const dotMs = dotMsAt(15);
-  let transcript = EMPTY_TRANSCRIPT;
-  let symbols: MorseSymbol[] = [];
-  let trace: TraceFrame[] = [];
-  let energy = 0;
-  let count = 0;
-  let runMs = 0;
+  const samplesIn = createSampleInput(sampleRate);
+  const levelsIn = createLevelInput();
+  const meter = createMeter();
+  const lines = new Float32Array(HISTORY_FRAMES);
+  let source: Source = samplesIn;
+  let line = amplitudeOf(thresholdDbAt(sensitivity));
+  let following: Following = { hearing: null, notebook: EMPTY_NOTEBOOK };
+  let metered: Band | null = null;
+  let frames = 0;
+  let auditions = 0;
+  let faintUntilMs = 0;
+  let reading: Reading | null = null;
 
-  function emit(symbol: MorseSymbol): void {
-    transcript = transcribe(transcript, symbol);
-    symbols = [...symbols.slice(-79), symbol];
+  const nowMs = (): number => frames * FRAME_MS;
+  const silentMs = (): number =>
+    nowMs() - (lastMarkOf(following.notebook)?.endMs ?? 0);
+  const active = (): boolean =>
+    following.hearing !== null && silentMs() < ACTIVE_MS;
+
+  function sceneNow(ended: boolean): Scene {
+    const from = Math.max(0, frames - HISTORY_FRAMES);
+    const oldest = from % HISTORY_FRAMES;
+    const inOrder = new Float32Array(HISTORY_FRAMES);
+    inOrder.set(lines.subarray(oldest));
+    inOrder.set(lines.subarray(0, oldest), HISTORY_FRAMES - oldest);
+    return { source, from, to: frames, line: inOrder, ended };
   }
 
-  function takeLevel(levelDb: number): void {
-    const recent = trace.slice(-100).map((frame) => frame.levelDb);
-    const floorDb = recent.sort((a, b) => a - b)[recent.length >> 3] ?? levelDb;
-    const thresholdDb = floorDb + thresholdDbAt(sensitivity);
-    const mark = levelDb > thresholdDb;
-    if (mark !== (trace.at(-1)?.mark ?? false)) {
-      if (!mark) emit(markOf(runMs, dotMs));
-      runMs = 0;
+  function nextRivals(pitches: readonly number[], count: number): Tuning[] {
+    return Array.from(
+      { length: count },
+      () => AUDITIONS[auditions++ % AUDITIONS.length],
+    )
+      .filter(([rank]) => rank < pitches.length)
+      .map(([rank, mode]) => ({ hz: pitches[rank], mode }));
+  }
+
+  /** Reads the likeliest pitch as the highest sensitivity would. */
+  function checkFaint(scene: Scene, tuning: Tuning): void {
+    const { hearing, notebook } = following;
+    const lowest = amplitudeOf(thresholdDbAt(SENSITIVITY.max));
+    const marks = hearing?.marks ?? [];
+    if (
+      marks.length > 0 &&
+      marks.every(({ snrDb }) => amplitudeOf(snrDb) > line)
+    )
+      return;
+    const lowered = {
+      ...scene,
+      line: new Float32Array(HISTORY_FRAMES).fill(lowest),
+    };
+    const found = hearStranger(
+      lowered,
+      tuning,
+      notebook,
+      notebook.fromMs,
+    ).marks;
+    const missed =
+      line > lowest && found.length > FAINT_FACTOR * notebook.recent.length;
+    faintUntilMs = missed ? found[found.length - 1].endMs + ACTIVE_MS : 0;
+  }
+
+  function takeTurn(): void {
+    const scene = sceneNow(false);
+    const pitches = source.pitches();
+    following = follow(scene, following, nextRivals(pitches, active() ? 1 : 2));
+    const { hearing } = following;
+    const likeliest: Tuning = {
+      hz: pitches[0] ?? hearing?.band.tuning.hz ?? RESTING_HZ,
+      mode: 'narrow',
+    };
+    if (hearing && active()) {
+      metered = hearing.band;
+      meter.redraw(metered, scene.line);
+    } else {
+      metered = source.band(
+        likeliest,
+        { from: Math.max(0, frames - FLOOR_FRAMES), to: frames },
+        1,
+      );
     }
-    runMs += FRAME_MS;
-    if (!mark && runMs === 2 * dotMs && transcript.open) emit(' ');
-    if (!mark && runMs === 5 * dotMs && symbols.at(-1) === ' ') emit('/');
-    trace = [...trace.slice(1 - TRACE_FRAMES), { levelDb, thresholdDb, mark }];
+    if (
+      pitches.length > 0 &&
+      frames % (FRAMES_PER_TURN * TURNS_PER_FAINT_CHECK) === 0
+    ) {
+      checkFaint(scene, likeliest);
+    }
+  }
+
+  function onFrame(): void {
+    lines[frames % HISTORY_FRAMES] = line;
+    metered ??= source.band(
+      { hz: RESTING_HZ, mode: 'narrow' },
+      { from: frames, to: frames + 1 },
+      1,
+    );
+    meter.add(
+      source.levelAt(metered, frames),
+      line * metered.floor[metered.floor.length - 1],
+    );
+    reading = null;
+    if (++frames % FRAMES_PER_TURN === 0) takeTurn();
+  }
+
+  function snapshot(): Reading {
+    const { hearing, notebook } = following;
+    const { shown, fist, known, recent } = notebook;
+    const trace = meter.trace(
+      [...known, ...recent],
+      hearing && active() ? hearing.quietUntilMs : Infinity,
+    );
+    const wpm = fist && wpmAt(fist.dotMs);
+    const idle = silentMs() >= IDLE_MS;
+    return {
+      text: shown.transcript.text,
+      symbols: shown.symbols,
+      wpm,
+      pitchHz: hearing?.band.tuning.hz || null,
+      tooFast: !idle && wpm !== null && wpm >= TOO_FAST_WPM,
+      idle,
+      faint: nowMs() < faintUntilMs,
+      levelDb: trace.at(-1)?.levelDb ?? SILENCE_DB,
+      thresholdDb: trace.at(-1)?.thresholdDb ?? SILENCE_DB,
+      trace,
+    };
   }
 
   return {
     push(samples) {
-      for (const sample of samples) {
-        energy += sample * sample || 0;
-        if (++count < frameLength) continue;
-        takeLevel(Math.max(SILENCE_DB, 10 * Math.log10((2 * energy) / count)));
-        energy = count = 0;
-      }
+      source = samplesIn;
+      samplesIn.push(samples, frames, onFrame);
     },
-    pushLevels: (levelsDb) => Array.from(levelsDb).forEach(takeLevel),
+    pushLevels(levelsDb) {
+      source = levelsIn;
+      levelsIn.push(levelsDb, frames, onFrame);
+    },
     setSensitivity(next) {
-      sensitivity = next;
+      line = amplitudeOf(thresholdDbAt(next));
     },
     stop() {
-      if (transcript.open) emit(' ');
+      if (frames === 0) return;
+      const rivals = nextRivals(source.pitches(), AUDITIONS.length);
+      const { hearing, notebook } = follow(sceneNow(true), following, rivals);
+      following = { hearing, notebook: closed(notebook, nowMs()) };
+      reading = null;
     },
     clear() {
-      transcript = EMPTY_TRANSCRIPT;
-      symbols = [];
+      following = {
+        ...following,
+        notebook: cleared(following.notebook, nowMs()),
+      };
+      reading = null;
     },
-    read: () => ({
-      text: transcript.text,
-      symbols,
-      wpm: symbols.length > 0 ? wpmAt(dotMs) : null,
-      pitchHz: null,
-      tooFast: false,
-      idle: runMs >= 10_000,
-      faint: false,
-      levelDb: trace.at(-1)?.levelDb ?? SILENCE_DB,
-      thresholdDb: trace.at(-1)?.thresholdDb ?? SILENCE_DB,
-      trace,
-    }),
+    read: () => (reading ??= snapshot()),
   };
 }

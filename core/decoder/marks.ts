@@ -1,0 +1,84 @@
+import type { Band } from './band';
+import { dbOf, TINY } from './math';
+import type { Pulse } from './pulses';
+import { findStrokes, type Expected } from './rhythm';
+import { purityOf, type Purity, type WeighedPulse } from './weigh';
+
+/** A key-down stretch, with what is known of how it sounded. */
+export interface Mark extends Purity {
+  readonly startMs: number;
+  readonly endMs: number;
+  /** The dot length of the rhythm round it, to within about 10%. */
+  readonly roughDotMs: number;
+  readonly levelDb: number;
+  /** Its level over the noise's, and over the steady noise alone. */
+  readonly snrDb: number;
+  /** How far its level strays from flat, as a share, beyond the noise. */
+  readonly ripple: number;
+  /** The level that is left just after it, as a share of its own. */
+  readonly spill: number;
+}
+
+/** By this many frames after its edge, a keyed tone is gone. */
+const SPILL_FRAMES = 2;
+/** In nats: a reading that needs less bias is a little likelier. */
+const BIAS_COST_PER_MS = 0.1;
+
+export function lengthOf({ startMs, endMs }: Mark): number {
+  return endMs - startMs;
+}
+
+function markOver(
+  band: Band,
+  head: Pulse,
+  tail: Pulse,
+  roughDotMs: number,
+): Mark {
+  const slope = Math.min(
+    1 + (band.smoothing >> 1),
+    (tail.last - head.first) >> 1,
+  );
+  const first = head.first + slope;
+  const last = tail.last - slope;
+  let total = TINY;
+  let squares = 0;
+  for (let i = first; i <= last; i++) {
+    total += band.level[i];
+    squares += band.level[i] ** 2;
+  }
+  const count = last - first + 1;
+  const level = total / count;
+  const variance = squares / count - level ** 2 - head.noise ** 2 / 2;
+  const { standoutDb, steadiness } = purityOf(band, head.first, tail.last);
+  return {
+    startMs: head.startMs,
+    endMs: tail.endMs,
+    roughDotMs,
+    levelDb: dbOf(level),
+    snrDb: dbOf(level / head.noise),
+    ripple: Math.sqrt(Math.max(0, variance)) / level,
+    spill: (band.level[tail.last + SPILL_FRAMES] ?? 0) / level,
+    standoutDb,
+    steadiness,
+  };
+}
+
+/** The likeliest marks, under whichever of `biasesMs` explains them best. */
+export function findMarks(
+  band: Band,
+  pulses: readonly WeighedPulse[],
+  expected: Expected,
+  biasesMs: readonly number[],
+): { marks: Mark[]; biasMs: number } {
+  const { strokes, biasMs } = biasesMs
+    .map((bias) => {
+      const found = findStrokes(pulses, expected, bias);
+      const cost = found.cost + BIAS_COST_PER_MS * Math.abs(bias);
+      return { strokes: found.strokes, biasMs: bias, cost };
+    })
+    .reduce((best, next) => (next.cost < best.cost ? next : best));
+  const marks = strokes.map(({ first, last, dotMs }) =>
+    markOver(band, pulses[first].pulse, pulses[last].pulse, dotMs),
+  );
+  return { marks, biasMs };
+}

@@ -1,0 +1,28 @@
+/** Far below any real sound: it keeps a division or a logarithm finite. */
+export const TINY = 1e-20;
+
+export function clamp(value: number, low: number, high: number): number {
+  return Math.min(high, Math.max(low, value));
+}
+
+/** The median, or `fallback` when there are no values. */
+export function median(values: readonly number[], fallback: number): number {
+  if (values.length === 0) return fallback;
+  const sorted = [...values].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
+export function dbOf(amplitude: number): number {
+  return 20 * Math.log10(amplitude);
+}
+
+export function amplitudeOf(db: number): number {
+  return 10 ** (db / 20);
+}
+
+/** 0 at `from`, 1 at `to`, straight between them and level beyond. */
+export function ramp(value: number, from: number, to: number): number {
+  const share = (value - from) / (to - from);
+  return share > 1 ? 1 : share > 0 ? share : 0;
+}
