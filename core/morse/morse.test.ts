@@ -1,0 +1,154 @@
+import * as fc from 'fast-check';
+
+import { CHARACTERS, charOf, patternOf } from './table';
+import { endOf, lengthOf, markOf, paceAt, textSpans } from './timing';
+import { EMPTY_TRANSCRIPT, transcribe } from './transcript';
+import { parentOf, pathOf, TREE_COLUMNS, TREE_NODES } from './tree';
+import { glyphsOf, playableText } from './typedText';
+
+const gaps = (spans) =>
+  spans.slice(1).map((span, i) => Math.round(span.startMs - endOf(spans[i])));
+
+describe('the table', () => {
+  it('matches the international code, read off its tree row by row', () => {
+    const rows = [
+      'ET',
+      'IANM',
+      'SURWDKGO',
+      'HVF?L?PJBXCYZQ??',
+      '54?3???2???????16???????7???8?90',
+    ];
+    rows.forEach((row, depth) =>
+      [...row].forEach((char, index) => {
+        const bits = index.toString(2).padStart(depth + 1, '0');
+        expect(charOf(bits.replaceAll('0', '.').replaceAll('1', '-'))).toBe(
+          char,
+        );
+      }),
+    );
+    expect(CHARACTERS.map((char) => charOf(patternOf(char)))).toEqual(
+      CHARACTERS,
+    );
+  });
+});
+
+describe('timing', () => {
+  it('sends SOS at 20 WPM as 9 tones in 1620 ms', () => {
+    const spans = textSpans('SOS', paceAt(20));
+    expect([spans.length, lengthOf(spans)]).toEqual([9, 1620]);
+  });
+
+  it('spaces letters by 3 dots and words by 7', () => {
+    expect(gaps(textSpans('EE E', paceAt(20)))).toEqual([180, 420]);
+  });
+
+  it.each([
+    [15, [793, 1849]],
+    [20, [891, 2078]],
+  ])(
+    'stretches Farnsworth gaps at %i WPM, and not the tones',
+    (wpm, expected) => {
+      const spans = textSpans('EE E', paceAt(wpm, true));
+      expect(gaps(spans)).toEqual(expected);
+      expect(spans[0].durationMs).toBe(1200 / wpm);
+    },
+  );
+
+  it.each([5, 7, 8])('never shortens a gap for Farnsworth at %i WPM', (wpm) => {
+    expect(paceAt(wpm, true)).toEqual(paceAt(wpm));
+  });
+
+  it('reads exactly 2d as a dash', () => {
+    expect([markOf(159.9, 80), markOf(160, 80)]).toEqual(['.', '-']);
+  });
+});
+
+describe('symbols to text', () => {
+  const read = (symbols) =>
+    [...symbols].reduce(transcribe, EMPTY_TRANSCRIPT).text;
+
+  it('reads letters, words and unknown patterns', () => {
+    expect(read('.- -.../........ ')).toBe('AB ?');
+  });
+
+  it('never leads with a space or doubles one', () => {
+    fc.assert(
+      fc.property(fc.array(fc.constantFrom(...'.- /')), (symbols) => {
+        expect(read(symbols)).not.toMatch(/^ | {2}/);
+      }),
+    );
+  });
+});
+
+describe('the tree', () => {
+  it('holds every character once, and four blank nodes under the root', () => {
+    const chars = TREE_NODES.map(({ char }) => char).filter(Boolean);
+    expect(chars.sort()).toEqual([...CHARACTERS].sort());
+    const blank = TREE_NODES.filter(({ char }) => !char).map(
+      ({ pattern }) => pattern,
+    );
+    expect(blank).toEqual(['', '..--', '.-.-', '---.', '----']);
+  });
+
+  it('keeps nodes a column apart, inside the frame and near their parents', () => {
+    for (const node of TREE_NODES) {
+      const row = TREE_NODES.filter(
+        (other) =>
+          other !== node && other.pattern.length === node.pattern.length,
+      );
+      for (const other of row)
+        expect(Math.abs(other.column - node.column)).toBeGreaterThanOrEqual(1);
+      expect(node.column).toBeGreaterThanOrEqual(0);
+      expect(node.column).toBeLessThan(TREE_COLUMNS);
+      if (node.pattern.length === 5)
+        expect(Math.abs(node.column - parentOf(node).column)).toBeLessThan(1.5);
+    }
+  });
+
+  it('follows a path, and says when it leaves the tree', () => {
+    const walk = (pattern) => [
+      pathOf(pattern)
+        .nodes.map(({ char }) => char)
+        .join(''),
+      pathOf(pattern).leftTree,
+    ];
+    expect(walk('.-')).toEqual(['EA', false]);
+    expect(walk('........')).toEqual(['EISH5', true]);
+  });
+});
+
+describe('typed and pasted text', () => {
+  const struck = (text) =>
+    glyphsOf(text)
+      .filter(({ kind }) => kind === 'unsupported')
+      .map((glyph) => glyph.text);
+
+  it.each([
+    ['sos', 'SOS', []],
+    ['  a \r\n\t b\u00a0c\u3000', 'A B C', []],
+    ['“it’s”', 'ITS', ['“', '’', '”']],
+    ['Señor', 'SEOR', ['ñ']],
+    ['Sen\u0303or', 'SEOR', ['n\u0303']],
+    ['aßı', 'A', ['ß', 'ı']],
+    ['a 👍🏽 b', 'A B', ['👍🏽']],
+    ['👨‍👩‍👧 1️⃣', '', ['👨‍👩‍👧', '1️⃣']],
+    ['\ufeffs\u200bo\u00ads\u200d', 'SOS', []],
+    ['   ', '', []],
+  ])('plays %j as %j', (typed, played, skipped) => {
+    expect(playableText(glyphsOf(typed))).toBe(played);
+    expect(struck(typed)).toEqual(skipped);
+  });
+
+  it('makes clean text of anything', () => {
+    fc.assert(
+      fc.property(
+        fc.oneof(fc.string(), fc.string({ unit: 'binary' })),
+        (typed) => {
+          expect(playableText(glyphsOf(typed))).toMatch(
+            /^([A-Z0-9]+( [A-Z0-9]+)*)?$/,
+          );
+        },
+      ),
+    );
+  });
+});

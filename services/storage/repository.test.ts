@@ -1,0 +1,208 @@
+import { readFileSync } from 'node:fs';
+
+import { NO_PROGRESS } from '@/core/records/progress';
+import { INITIAL_SETTINGS } from '@/core/records/settings';
+import { finishLesson } from '@/test/lessons';
+import { createMemoryRepository } from '@/test/memoryRepository';
+import { openSqlDatabase } from '@/test/sqlDatabase';
+
+import { migrate } from './database';
+import { createSqlRepository } from './sqlRepository';
+
+const message = (id, text = id) => ({
+  id,
+  text,
+  source: 'typed',
+  createdAt: '2027-01-06T12:00:00.000Z',
+});
+const CHANGED = {
+  ...INITIAL_SETTINGS,
+  toneStyle: 'buzz',
+  farnsworth: true,
+  vibration: false,
+  volume: 0.35,
+};
+const everything = async (repository) => [
+  await repository.settings(),
+  await repository.course(),
+  await repository.messages(99),
+];
+
+async function openSql(bytes) {
+  const database = await openSqlDatabase(bytes);
+  expect(await migrate(database)).toBe(true);
+  return { database, repository: createSqlRepository(database) };
+}
+
+describe.each([
+  ['in memory', async () => createMemoryRepository()],
+  ['in SQLite', async () => (await openSql()).repository],
+])('the repository %s', (_, open) => {
+  it('starts with the defaults', async () => {
+    expect(await everything(await open())).toEqual([
+      {
+        toneStyle: 'sine',
+        frequencyHz: 600,
+        tier: 'standard',
+        playbackWpm: 15,
+        farnsworth: false,
+        vibration: true,
+        volume: 0.8,
+        sensitivity: 5,
+        keySound: true,
+        keyButtons: false,
+      },
+      { progress: NO_PROGRESS, stats: [], sessions: [], highestPlayed: 0 },
+      [],
+    ]);
+  });
+
+  it('keeps a whole lesson, once however often it is saved', async () => {
+    const repository = await open();
+    const { session, progress, stats } = finishLesson({ wrong: 1 });
+    await Promise.all(
+      [1, 2].map(() => repository.saveLesson({ session, progress, stats })),
+    );
+    expect(await repository.course()).toEqual({
+      progress,
+      stats,
+      sessions: [session],
+      highestPlayed: 1,
+    });
+  });
+
+  it('lists the last 10 sessions in the order played, whatever the clock said', async () => {
+    const repository = await open();
+    for (let i = 0; i < 12; i++) {
+      await repository.saveLesson(
+        finishLesson({
+          id: `${i}`,
+          level: i === 0 ? 4 : 1,
+          startedAt: new Date(2027, 0, 20 - i),
+        }),
+      );
+    }
+    const { sessions, highestPlayed } = await repository.course();
+    expect(sessions.map(({ id }) => id).join()).toBe('11,10,9,8,7,6,5,4,3,2');
+    expect(highestPlayed).toBe(4);
+  });
+
+  it('keeps messages unchanged, newest first, and deletes one', async () => {
+    const repository = await open();
+    const awkward = message(
+      'c',
+      `'); DROP TABLE SavedMessage; -- "ñ" ? $1 \n\t👍🏽 `,
+    );
+    for (const item of [message('a'), message('b', '007'), awkward])
+      await repository.addMessage(item);
+    expect(await repository.messages(2)).toEqual([
+      awkward,
+      message('b', '007'),
+    ]);
+    await repository.deleteMessage('b');
+    expect(await repository.messages(9)).toEqual([awkward, message('a')]);
+  });
+
+  it('resets the course, and keeps settings and messages', async () => {
+    const repository = await open();
+    await repository.saveSettings(CHANGED);
+    await repository.addMessage(message('a'));
+    const before = await everything(repository);
+    await repository.saveLesson(finishLesson());
+    await repository.resetCourse();
+    expect(await everything(repository)).toEqual(before);
+    expect(before[0]).toEqual(CHANGED);
+  });
+});
+
+describe('SQLite', () => {
+  it.each([
+    [
+      'saveLesson',
+      finishLesson({ id: 'two', wrong: 4, before: { totalXp: 5 } }),
+      5,
+    ],
+    ['resetCourse', undefined, 5],
+    ['saveSettings', CHANGED, 1],
+    ['addMessage', message('b'), 1],
+    ['deleteMessage', 'a', 1],
+  ])(
+    'changes nothing when any statement of %s fails',
+    async (write, argument, statements) => {
+      const { database, repository } = await openSql();
+      await repository.saveLesson(finishLesson());
+      await repository.addMessage(message('a'));
+      const before = await everything(repository);
+      for (let index = 0; index < statements; index++) {
+        database.failAt(index);
+        await expect(repository[write](argument)).rejects.toThrow();
+        expect(await everything(repository)).toEqual(before);
+      }
+      // One further along is past the last statement, so every one was tried.
+      database.failAt(statements);
+      await repository[write](argument);
+      database.failAt(Infinity);
+      expect(await everything(repository)).not.toEqual(before);
+    },
+  );
+
+  it('leaves no half-made schema when a migration fails', async () => {
+    const database = await openSqlDatabase();
+    database.failAt(4);
+    await expect(migrate(database)).rejects.toThrow();
+    expect(database.sqlite.exec('SELECT name FROM sqlite_master')).toEqual([]);
+    expect(await migrate(database)).toBe(true);
+  });
+
+  it('does not touch a database from a newer version', async () => {
+    const { database } = await openSql();
+    database.sqlite.exec('PRAGMA user_version = 99');
+    const before = database.sqlite.export();
+    expect(await migrate(database)).toBe(false);
+    expect(database.sqlite.export()).toEqual(before);
+  });
+
+  it('brings stored values back into range', async () => {
+    const { database, repository } = await openSql();
+    database.sqlite.exec(`
+      INSERT INTO Settings VALUES (1, 'kazoo', 99999, 7, -3, 'x', 'x', 2.5, 0.4, 1, 0);
+      INSERT INTO Progress VALUES (1, 99, -5, 'many', 2.6, 'soon', 1e999);
+      INSERT INTO CharStat VALUES ('K', 2, 9, 'never');
+      INSERT INTO LessonSession VALUES (1, 'a', 'x', 0, 20, 3, 7, -1, '{oops');
+      INSERT INTO LessonSession VALUES (2, 'b', 'x', 1, 20, 3, 0.5, 1, '{"K":"x","??":2}');
+      INSERT INTO SavedMessage VALUES (1, 'a', 'hi', 'pigeon', 'x');`);
+    expect(await everything(repository)).toMatchObject([
+      {
+        ...INITIAL_SETTINGS,
+        frequencyHz: 1000,
+        playbackWpm: 5,
+        volume: 1,
+        sensitivity: 1,
+      },
+      {
+        progress: {
+          level: 35,
+          totalXp: 0,
+          streak: 0,
+          bestStreak: 3,
+          lastActiveDate: null,
+        },
+        stats: [{ attempts: 2, correct: 2 }],
+        sessions: [
+          { errors: { K: 0 } },
+          { level: 1, accuracy: 1, xp: 0, errors: {} },
+        ],
+      },
+      [{ source: 'typed' }],
+    ]);
+  });
+
+  it('opens a version 1 database whole', async () => {
+    const { repository } = await openSql(
+      readFileSync('test/fixtures/version-1.db'),
+    );
+    expect(await everything(repository)).toEqual(
+      JSON.parse(readFileSync('test/fixtures/version-1.json', 'utf8')),
+    );
+  });
+});

@@ -1,0 +1,157 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+
+import { paceAt, textSpans } from '@/core/morse/timing';
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => undefined),
+  createAudioPlayer: jest.fn(() => {
+    const player = {
+      isLoaded: true,
+      paused: true,
+      play: jest.fn(() => void (player.paused = false)),
+      pause: jest.fn(),
+      release: jest.fn(),
+      addListener: (_, listener) => (
+        (player.report = listener),
+        { remove: jest.fn() }
+      ),
+    };
+    return player;
+  }),
+}));
+
+jest.mock('react-native-audio-api', () => {
+  const param = () => ({
+    setValueAtTime: jest.fn(),
+    linearRampToValueAtTime: jest.fn(),
+  });
+  const node = (more) => jest.fn(() => ({ connect: jest.fn(), ...more }));
+  return {
+    AudioManager: {
+      disableSessionManagement: jest.fn(),
+      observeAudioInterruptions: jest.fn(),
+      addSystemEventListener: jest.fn(),
+    },
+    AudioContext: jest.fn(() => ({
+      currentTime: 1,
+      state: 'running',
+      createOscillator: node({
+        frequency: param(),
+        start: jest.fn(),
+        setPeriodicWave: jest.fn(),
+      }),
+      createGain: node({ gain: param() }),
+      createPeriodicWave: jest.fn(),
+      resume: jest.fn(async () => undefined),
+      suspend: jest.fn(async () => undefined),
+    })),
+  };
+});
+
+const { tones } = jest.requireActual('@/services/tones');
+const SOUND = { toneStyle: 'sine', frequencyHz: 600, volume: 0.5 };
+const SOS = textSpans('SOS', paceAt(20));
+const players = () => createAudioPlayer.mock.results.map(({ value }) => value);
+const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  createAudioPlayer.mockClear();
+});
+
+it('plays a cached WAV file in silent mode, and writes it again if the system took it', async () => {
+  for (const emptied of [false, true]) {
+    if (emptied) new Directory(Paths.cache, 'tones').delete();
+    const ending = tones.play(SOS, SOUND);
+    await wait();
+    const [{ uri }, options] = createAudioPlayer.mock.lastCall;
+    expect(
+      Buffer.from(await new File(uri).bytes()).toString('latin1', 0, 4),
+    ).toBe('RIFF');
+    expect(options).toEqual({ keepAudioSessionActive: true });
+    players().at(-1).report({ didJustFinish: true });
+    expect(await ending).toBe('finished');
+  }
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+    }),
+  );
+});
+
+it('takes a pause by the system as an interruption, and frees the player so that it cannot resume', async () => {
+  const ending = tones.play(SOS, SOUND);
+  await wait();
+  const [player] = players();
+  player.paused = true;
+  player.report({ playing: false, currentTime: 0.4 });
+  expect(await ending).toBe('interrupted');
+  expect(player.release).toHaveBeenCalled();
+});
+
+it('fades one sound out for the next', async () => {
+  const first = tones.play(SOS, SOUND);
+  await wait();
+  void tones.play(SOS, SOUND);
+  await wait(60);
+  expect(players()[0].volume).toBeGreaterThan(0);
+  expect(players()[0].volume).toBeLessThan(0.5);
+  await wait(90);
+  expect(await first).toBe('stopped');
+  expect(players().map(({ release }) => release.mock.calls.length)).toEqual([
+    1, 0,
+  ]);
+  tones.stop();
+  await wait(200);
+});
+
+it('plays the longest message with two players at most', async () => {
+  const ending = tones.play(textSpans('0'.repeat(500), paceAt(5)), SOUND);
+  const live = () =>
+    players().filter(({ release }) => release.mock.calls.length === 0);
+  for (await wait(1000); live().length > 0; await wait(1000)) {
+    expect(live().length).toBeLessThanOrEqual(2);
+    live()[0].report({ didJustFinish: true });
+  }
+  expect(await ending).toBe('finished');
+  expect(players().length).toBeGreaterThan(44);
+  expect(players().every(({ play }) => play.mock.calls.length === 1)).toBe(
+    true,
+  );
+});
+
+it('leaves the session to expo-audio, keeps within the gain’s 64 events, and rests', async () => {
+  tones.wakeKey(SOUND);
+  await wait();
+  expect(
+    AudioManager.disableSessionManagement.mock.invocationCallOrder[0],
+  ).toBeLessThan(AudioContext.mock.invocationCallOrder[0]);
+  const context = AudioContext.mock.results[0].value;
+  const { gain } = context.createGain.mock.results[0].value;
+  for (let press = 0; press < 100; press++)
+    [tones.keyDown, tones.keyUp].forEach((edge) => edge());
+  const ramps = gain.linearRampToValueAtTime.mock.calls;
+  expect(2 * ramps.length).toBeLessThan(64);
+  expect([ramps[0][0], ramps.at(-1)[0]]).toEqual([0.5, 0]);
+  expect(ramps[0][1] - gain.setValueAtTime.mock.calls[0][1]).toBeCloseTo(
+    0.005,
+    6,
+  );
+  tones.restKey();
+  await wait(1000);
+  expect(context.suspend).toHaveBeenCalled();
+});
+
+it('does not take its own file for a call on Android', async () => {
+  const listener = jest.fn();
+  tones.onInterruption(listener);
+  const [, began] = AudioManager.addSystemEventListener.mock.lastCall;
+  began({ type: 'began' });
+  void tones.play(SOS, SOUND);
+  began({ type: 'began' });
+  expect(listener).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 2);
+});
