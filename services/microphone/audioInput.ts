@@ -1,0 +1,31 @@
+import type { InputFault } from '@/core/records/reception';
+
+/** Holds every pitch that the decoder looks for, in the fewest samples. */
+export const INPUT_SAMPLE_RATE = 16_000;
+
+/** About how much sound comes at once. Chunks are uneven on a phone. */
+export const CHUNK_MS = 64;
+
+export interface InputListener {
+  /** Mono, from -1 to 1, at INPUT_SAMPLE_RATE. */
+  samples(samples: Float32Array): void;
+  /** Stored levels, one for every 20 ms, in place of samples. */
+  levels(levelsDb: ArrayLike<number>): void;
+  /** Whether a short hole in the sound would cost no letter now. */
+  betweenMessages(): boolean;
+  /** No more sound will come. The input still has to be stopped. */
+  failed(fault: InputFault): void;
+}
+
+export interface AudioInput {
+  /** Whether permission is granted. Never shows a dialog. */
+  allowed(): Promise<boolean>;
+  /** Shows the permission dialog if need be. Null means go ahead. */
+  ask(): Promise<InputFault | null>;
+  /** Replaces any capture. Null once sound is flowing, or if overtaken. */
+  start(listener: InputListener): Promise<InputFault | null>;
+  /** The listener hears nothing from this call on. Never rejects. */
+  stop(): Promise<void>;
+  /** False where there is no way to open them, as in a browser. */
+  openSettings(): Promise<boolean>;
+}

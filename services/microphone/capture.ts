@@ -1,0 +1,81 @@
+import type { InputFault } from '@/core/records/reception';
+import type { SerialQueue } from '@/services/serialQueue';
+
+import type { AudioInput, InputListener } from './audioInput';
+
+/** One platform's microphone. Its calls never overlap. */
+export interface Driver {
+  /** `renew` has the capture closed and opened again, for the same listener. */
+  open(listener: InputListener, renew: () => void): Promise<void>;
+  /** Frees whatever `open` took, also after it failed half way. */
+  close(): Promise<void>;
+  faultOf(error: unknown): InputFault;
+}
+
+interface Capture extends Pick<AudioInput, 'start' | 'stop'> {
+  /** Whether the latest call was a start. */
+  wanted(): boolean;
+}
+
+const CHECK_MS = 1000;
+/** Counted in checks, so that one long freeze of our own thread is no stall. */
+const CHECKS_UNTIL_LOST = 3;
+
+/** Keeps to one capture or none, and notices one that has dried up. */
+export function createCapture(driver: Driver, queue: SerialQueue): Capture {
+  let wanted: InputListener | null = null;
+  let opened = false;
+  let emptyChecks = 0;
+  let watchdog: ReturnType<typeof setInterval> | undefined;
+
+  async function close(): Promise<void> {
+    if (!opened) return;
+    opened = false;
+    clearInterval(watchdog);
+    // A capture that the system has ended already refuses to be stopped.
+    await driver.close().catch(() => undefined);
+  }
+
+  async function open(listener: InputListener): Promise<InputFault | null> {
+    await close();
+    if (wanted !== listener) return null;
+    const failed = (fault: InputFault): void => {
+      if (wanted === listener) listener.failed(fault);
+    };
+    const samples = (chunk: Float32Array): void => {
+      emptyChecks = 0;
+      if (wanted === listener) listener.samples(chunk);
+    };
+    let renewal: Promise<unknown> | undefined;
+    const renew = (): void => {
+      if (wanted !== listener) return;
+      renewal ??= queue(() => open(listener)).then(
+        (fault) => fault && failed(fault),
+      );
+    };
+    opened = true;
+    try {
+      await driver.open({ ...listener, samples, failed }, renew);
+    } catch (error) {
+      await close();
+      return driver.faultOf(error);
+    }
+    emptyChecks = 0;
+    watchdog = setInterval(() => {
+      if (++emptyChecks > CHECKS_UNTIL_LOST) failed('lost');
+    }, CHECK_MS);
+    return null;
+  }
+
+  return {
+    start(listener) {
+      wanted = listener;
+      return queue(() => open(listener));
+    },
+    stop() {
+      wanted = null;
+      return queue(close);
+    },
+    wanted: () => wanted !== null,
+  };
+}
