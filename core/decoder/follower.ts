@@ -3,13 +3,7 @@ import { dotMsAt } from '@/core/morse/timing';
 import type { Source, Tuning } from './band';
 import { listen, type Hearing, type Prior } from './listen';
 import { clamp } from './math';
-import {
-  closed,
-  lastMarkOf,
-  REVISABLE_MS,
-  revise,
-  type Notebook,
-} from './notebook';
+import { closed, REVISABLE_MS, revise, type Notebook } from './notebook';
 import { FRAME_MS } from './reading';
 import {
   outdoes,

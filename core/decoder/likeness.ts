@@ -4,8 +4,6 @@ import { lengthOf, type Mark } from './marks';
 import { amplitudeOf, ramp } from './math';
 import { gapCost, markCost } from './rhythm';
 
-/** No single mark proves much: any device can beep once or twice. */
-const MOST_NATS = 5;
 /** More marks in a row than this, all alike, are an alarm or a cricket. */
 const LONGEST_RUN = 8;
 const ALIKE = 1.25;
@@ -14,19 +12,20 @@ const MONOTONY_NATS = -6;
 // Each term below is `nats * ramp(measure, from, to)`. The nats are rounded
 // from a logistic regression of Morse against speech, music, birds and weather.
 
-/** The evidence in a mark's own sound. Noise excuses some of its faults. */
+/** The evidence in a mark's own sound. Noise and echo excuse some faults. */
 function soundOf(mark: Mark): number {
   const { standoutDb, steadiness, ripple, spill, snrDb } = mark;
   const noise = amplitudeOf(-standoutDb);
   const waver = (1 - steadiness) / (noise ** 2 + 0.005);
   const crowded = ramp(snrDb - standoutDb, 3, 15) * ramp(standoutDb, 30, 20);
+  const blurred = ramp(ripple, 0.02, 0.2) + ramp(spill - noise, 0, 0.25);
   return (
     2.5 * ramp(standoutDb, 2, 9) +
-    3.2 * ramp(standoutDb, 18, 30) -
+    2.5 * ramp(standoutDb, 18, 30) +
+    2 * ramp(lengthOf(mark), 60, 300) -
     3 * ramp(steadiness, 0.9, 0.4) -
     1 * ramp(waver, 0.7, 4) -
-    2 * ramp(ripple, 0.02, 0.2) -
-    2.4 * ramp(spill - noise, 0, 0.25) -
+    blurred * (1.6 - 0.8 * ramp(standoutDb, 20, 30)) -
     1.5 * crowded
   );
 }
@@ -34,24 +33,50 @@ function soundOf(mark: Mark): number {
 /** The evidence in a mark's length, and in the speed that it would mean. */
 function lengthEvidence(mark: Mark, biasMs: number): number {
   const cost = markCost((lengthOf(mark) - biasMs) / mark.roughDotMs);
-  return (
-    2 * ramp(lengthOf(mark), 60, 300) -
-    0.4 * ramp(cost, 0, 0.3) -
-    1.2 * ramp(cost, 0, 3) -
+  return -(
+    0.4 * ramp(cost, 0, 0.3) +
+    1.8 * ramp(cost, 0, 3) +
     2.4 * ramp(mark.roughDotMs, 50, 33)
   );
 }
 
 /** The evidence in how a mark follows another: in time, and just as loud. */
 function sequenceOf(before: Mark, mark: Mark, biasMs: number): number {
-  const dots = (mark.startMs - before.endMs + biasMs) / mark.roughDotMs;
+  const isLong = (ms: number): boolean =>
+    ms >= DASH_FROM_DOTS * mark.roughDotMs;
+  const gapMs = mark.startMs - before.endMs + biasMs;
+  const varies =
+    isLong(lengthOf(mark) - biasMs) !== isLong(lengthOf(before) - biasMs);
   const usualStepDb = 0.5 + 6 * amplitudeOf(-mark.standoutDb);
   const step = Math.abs(mark.levelDb - before.levelDb) / usualStepDb;
   return (
-    (dots < DASH_FROM_DOTS ? 0.7 : 0) -
-    3.3 * ramp(gapCost(dots), 0, 3) -
+    (isLong(gapMs) ? 0 : varies ? 2 : 0.7) -
+    3.3 * ramp(gapCost(gapMs / mark.roughDotMs), 0, 3) -
     0.8 * ramp(step, 0.3, 1.5) -
-    3.2 * ramp(step, 0.3, 5)
+    2.8 * ramp(step, 0.3, 5)
+  );
+}
+
+const FIRST_MARK_NATS = -2.6;
+
+function keyingOf(marks: readonly Mark[], i: number, biasMs: number): number {
+  const sequence =
+    i > 0 ? sequenceOf(marks[i - 1], marks[i], biasMs) : FIRST_MARK_NATS;
+  return lengthEvidence(marks[i], biasMs) + sequence;
+}
+
+/** Puts well-keyed marks above zero, and chance ones below. */
+const ORDER_NATS = 1.5;
+
+/**
+ * How well marks keep time, leaving out how they sound. Cutting one pure tone
+ * into more pieces cannot raise this, so it ranks readings of the same tone.
+ */
+export function orderOf(marks: readonly Mark[], biasMs: number): number {
+  return marks.reduce(
+    (total, _, i) =>
+      total + ORDER_NATS + (i > 0 ? keyingOf(marks, i, biasMs) : 0),
+    0,
   );
 }
 
@@ -70,8 +95,9 @@ function repeats(marks: readonly Mark[], i: number): boolean {
   );
 }
 
+/** No single mark proves much: any device can beep once or twice. */
+const MOST_NATS = 5;
 const BASE_NATS = 0.6;
-const FIRST_MARK_NATS = -2.6;
 
 /** For each mark from `from` on, the evidence that it is Morse, in nats. */
 export function likeness(
@@ -81,11 +107,9 @@ export function likeness(
 ): number[] {
   const nats = marks.map((mark, i) => {
     if (i < from) return 0;
-    const sequence =
-      i > 0 ? sequenceOf(marks[i - 1], mark, biasMs) : FIRST_MARK_NATS;
     return Math.min(
       MOST_NATS,
-      BASE_NATS + soundOf(mark) + lengthEvidence(mark, biasMs) + sequence,
+      BASE_NATS + soundOf(mark) + keyingOf(marks, i, biasMs),
     );
   });
   for (let i = 0, start = 0; i < marks.length; i++) {

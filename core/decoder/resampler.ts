@@ -1,3 +1,6 @@
+/** The rates that the decoder is made for, in hertz. */
+export const SAMPLE_RATES = { min: 8000, max: 48_000 } as const;
+
 /** Every later stage works at this rate, whatever the microphone's is. */
 export const WORK_RATE = 8000;
 
@@ -18,6 +21,9 @@ const FILTER_MEMORY = 10;
 export function createResampler(
   sampleRate: number,
 ): (samples: Float32Array) => Float32Array {
+  if (!(sampleRate >= 1 && sampleRate < Infinity)) {
+    throw new RangeError(`Not a sample rate: ${sampleRate}`);
+  }
   const inputSpan = Math.round(sampleRate);
   let area = 0;
   let missing = inputSpan;

@@ -1,4 +1,5 @@
 import type { Tuning } from './band';
+import { orderOf } from './likeness';
 import type { Hearing } from './listen';
 import type { Mark } from './marks';
 import { median } from './math';
@@ -9,7 +10,7 @@ import { WIDE_SHARE } from './wideBand';
 /** Narrow bands closer than this hear the same thing. */
 const SAME_HZ = 12;
 /** In nats. A wide band lets more in, so it must do clearly better. */
-const LEAD = { narrow: 1, clicks: 2, wide: 6, otherPitch: 6 };
+const LEAD = { narrow: 1, clicks: 2, wide: 4, otherPitch: 6 };
 /** Another pitch must also score this many times as much. */
 const OTHER_PITCH_FACTOR = 1.15;
 /** Of two senders at once, the one that is this much louder is followed. */
@@ -45,7 +46,9 @@ export function readsBetter(rival: Hearing, own: Hearing): boolean {
     own.band.tuning.mode === 'wide' && rival.band.tuning.mode === 'narrow'
       ? -1
       : LEAD[rival.band.tuning.mode];
-  return rival.score > own.score + lead;
+  return (
+    orderOf(rival.marks, rival.biasMs) > orderOf(own.marks, own.biasMs) + lead
+  );
 }
 
 /** Whether a pitch that is keyed at the same time should be followed instead. */
