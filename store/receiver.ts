@@ -52,13 +52,16 @@ const PITCH_STEP_HZ = 10;
 let shared: Decoder | undefined;
 /** Stands for the latest tap, so that an earlier one's answers are ignored. */
 let current: InputListener | null = null;
+/** Until the text grows, the speed is that of an earlier sender. */
+let textAtStart = '';
 
 function decoder(): Decoder {
   return (shared ??= createDecoder({ sampleRate: INPUT_SAMPLE_RATE }));
 }
 
-function statusOf({ tooFast, faint, idle, trace }: Reading): ReceptionStatus {
-  if (tooFast) return 'tooFast';
+function statusOf(reading: Reading): ReceptionStatus {
+  const { text, tooFast, faint, idle, trace } = reading;
+  if (tooFast && text !== textAtStart) return 'tooFast';
   if (faint) return 'faint';
   if (!idle) return trace.some(({ mark }) => mark) ? 'receiving' : 'waiting';
   return trace.every(({ levelDb }) => levelDb <= SILENCE_DB) ? 'muted' : 'idle';
@@ -99,6 +102,7 @@ function newListener(): InputListener {
 export async function startListening(): Promise<void> {
   if (current) return;
   const listener = (current = newListener());
+  textAtStart = decoder().read().text;
   publish({ phase: 'asking', fault: null });
   const refusal = await microphone.ask().catch((): InputFault => 'denied');
   if (current !== listener) return;
@@ -129,6 +133,7 @@ export async function recheckPermission(): Promise<void> {
 
 export function clearReceived(): void {
   decoder().clear();
+  textAtStart = '';
   publish();
 }
 

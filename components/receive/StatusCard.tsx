@@ -59,7 +59,7 @@ export function StatusCard({ status, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 3 },
   compact: { paddingVertical: space.sm, gap: space.xs },
   words: { gap: space.xs },
   // So that the trace does not jump when the advice changes.

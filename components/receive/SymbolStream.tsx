@@ -6,7 +6,7 @@ import { endOf, paceAt, patternSpans, type Span } from '@/core/morse/timing';
 import type { MorseSymbol } from '@/core/morse/transcript';
 import { colour } from '@/theme';
 
-const DOT = 8;
+const DOT = 7;
 /** Enough to fill a tablet's column. */
 const SYMBOLS_SHOWN = 40;
 /** Any speed will do, since only the proportions are drawn. */

@@ -14,7 +14,7 @@ export const receive = {
   status: {
     off: {
       title: 'Microphone off',
-      body: 'Hold the phone near the sound and tap the microphone.',
+      body: 'Hold the phone near the sound and tap the microphone. Pitch and speed are found for you.',
     },
     starting: {
       title: 'Starting',
@@ -48,7 +48,7 @@ export const receive = {
   faults: {
     denied: {
       title: 'Microphone access is off',
-      body: 'Receive needs the microphone to hear Morse. Nothing is recorded or sent. Tap it to ask again, or allow it in settings.',
+      body: 'Receive needs the microphone to hear Morse. Nothing is recorded or sent. Allow it in settings, or tap the microphone to be asked again.',
     },
     blocked: {
       title: 'Microphone access is off',
@@ -56,19 +56,19 @@ export const receive = {
     },
     missing: {
       title: 'No microphone found',
-      body: 'Connect or switch on a microphone, then tap the button below.',
+      body: 'Connect or switch on a microphone, then try again.',
     },
     busy: {
       title: 'The microphone is busy',
-      body: 'A call or another app is using it. End that, then tap the button below.',
+      body: 'A call or another app is using it. End that, then try again.',
     },
     lost: {
       title: 'The microphone was lost',
-      body: 'It was unplugged or stopped answering. Your text is kept. Tap the button below to go on.',
+      body: 'It was unplugged or stopped answering. Your text is kept. Tap the microphone to go on.',
     },
     interrupted: {
       title: 'Listening was interrupted',
-      body: 'A call or another app took over the sound. Your text is kept. Tap the button below to go on.',
+      body: 'A call or another app took over the sound. Your text is kept. Tap the microphone to go on.',
     },
   },
   openSettings: 'Open settings',

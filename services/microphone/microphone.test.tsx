@@ -1,0 +1,190 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { AppState, Linking, Platform } from 'react-native';
+
+import { AudioStudioModule, phone } from '@/test/studioModule';
+
+import { microphone } from '.';
+
+const ios = Platform.OS === 'ios';
+const { startRecording, stopRecording, requestPermissionsAsync } =
+  AudioStudioModule;
+const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+const newListener = () => ({
+  samples: jest.fn(),
+  levels: jest.fn(),
+  betweenMessages: jest.fn(() => false),
+  failed: jest.fn(),
+});
+
+async function settled(promise) {
+  await wait(500);
+  return promise;
+}
+
+async function hearMinutes(minutes) {
+  const minute = new Float32Array(60 * 16_000 + 1);
+  for (let i = 0; i < minutes; i++) {
+    phone.hear(minute);
+    listener.samples.mockClear();
+    await wait(500);
+  }
+}
+
+let listener;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  phone.reset();
+  AppState.currentState = 'active';
+  listener = newListener();
+});
+
+afterEach(async () => {
+  await settled(microphone.stop());
+  expect(phone.config).toBeNull();
+  expect(phone.listenerCount()).toBe(0);
+});
+
+it('streams unprocessed sound, and writes no file', async () => {
+  expect(await microphone.start(listener)).toBeNull();
+  expect(phone.config).toMatchObject({
+    sampleRate: 16_000,
+    channels: 1,
+    encoding: 'pcm_16bit',
+    streamFormat: 'float32',
+    keepAwake: false,
+    output: { primary: { enabled: false }, compressed: { enabled: false } },
+    ios: { audioSession: { mode: 'Measurement' } },
+  });
+  const chunks = [Float32Array.of(0.5, -0.25, 0), Float32Array.of(0.125)];
+  chunks.forEach(phone.hear);
+  expect(listener.samples.mock.calls.flat()).toEqual(chunks);
+});
+
+it('gives the speaker back once the session is released, and stays silent after Stop', async () => {
+  await microphone.start(listener);
+  void microphone.stop();
+  phone.hear(new Float32Array(100));
+  await wait(100);
+  expect(phone.config).toBeNull();
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(ios ? 0 : 1);
+  await wait(10_000);
+  expect(setAudioModeAsync.mock.calls).toEqual([
+    [expect.objectContaining({ allowsRecording: false })],
+  ]);
+  expect(listener.samples).not.toHaveBeenCalled();
+  expect(listener.failed).not.toHaveBeenCalled();
+});
+
+it.each([0, 1, 150])(
+  'leaves one capture after taps %d ms apart, in its recording mode',
+  async (gapMs) => {
+    for (let tap = 0; tap < 5; tap++) {
+      void microphone.start(newListener());
+      if (gapMs) await wait(gapMs);
+      void microphone.stop();
+      if (gapMs) await wait(gapMs);
+    }
+    const started = microphone.start(listener);
+    setAudioModeAsync.mockClear();
+    expect(await settled(started)).toBeNull();
+    expect(
+      startRecording.mock.calls.length - stopRecording.mock.calls.length,
+    ).toBe(1);
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+    phone.hear(new Float32Array(100));
+    expect(listener.samples).toHaveBeenCalledTimes(1);
+  },
+);
+
+it.each([
+  ['PERMISSION_DENIED', 'denied'],
+  ['INITIALIZATION_FAILED', 'missing'],
+  ['AUDIO_FOCUS_ERROR', 'busy'],
+  ['ERROR', 'busy'],
+])(
+  'takes a start refused with %s as %s, and can start afterwards',
+  async (code, fault) => {
+    phone.refuses = code;
+    expect(await microphone.start(listener)).toBe(fault);
+    phone.refuses = null;
+    expect(await microphone.start(listener)).toBeNull();
+  },
+);
+
+it.each([
+  ['audioFocusLoss', ['interrupted']],
+  ['deviceDisconnected', ['lost']],
+  ['audioFocusGain', []],
+])('takes the event %s as %j', async (reason, faults) => {
+  await microphone.start(listener);
+  phone.interrupt({ reason, isPaused: true });
+  expect(listener.failed.mock.calls.flat()).toEqual(faults);
+});
+
+it('reports a capture that dries up with no event', async () => {
+  await microphone.start(listener);
+  for (let second = 0; second < 10; second++) {
+    phone.hear(new Float32Array(100));
+    await wait(1000);
+  }
+  expect(listener.failed).not.toHaveBeenCalled();
+  await wait(3000);
+  expect(listener.failed).toHaveBeenCalledWith('lost');
+});
+
+it('bounds the iOS buffer by restarting between messages', async () => {
+  await microphone.start(listener);
+  await hearMinutes(6);
+  expect(startRecording).toHaveBeenCalledTimes(1);
+  listener.betweenMessages.mockReturnValue(true);
+  await hearMinutes(2);
+  expect(startRecording).toHaveBeenCalledTimes(ios ? 2 : 1);
+  phone.hear(new Float32Array(100));
+  expect(listener.samples).toHaveBeenCalledTimes(1);
+  expect(listener.failed).not.toHaveBeenCalled();
+});
+
+it('restarts iOS within an endless message too, and reports a refusal then', async () => {
+  await microphone.start(listener);
+  phone.refuses = 'ERROR';
+  await hearMinutes(30);
+  expect(listener.failed.mock.calls.flat()).toEqual(ios ? ['busy'] : []);
+});
+
+it('shows no dialog once permission is granted', async () => {
+  expect(await microphone.ask()).toBeNull();
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it.each([
+  [{ granted: true, canAskAgain: true }, null],
+  [{ granted: false, canAskAgain: true }, 'denied'],
+  [{ granted: false, canAskAgain: false }, 'blocked'],
+])('takes the answer %j as %s', async (answer, fault) => {
+  phone.permission = { granted: false, canAskAgain: true };
+  phone.answer = answer;
+  expect(await microphone.ask()).toBe(fault);
+  expect(await microphone.allowed()).toBe(answer.granted);
+});
+
+it('answers only once the app is in front again', async () => {
+  phone.permission = { granted: false, canAskAgain: true };
+  AppState.currentState = 'background';
+  const answered = jest.fn();
+  void microphone.ask().then(answered);
+  await wait(1000);
+  expect(answered).not.toHaveBeenCalled();
+  AppState.addEventListener.mock.lastCall[1]('active');
+  await wait(0);
+  expect(answered).toHaveBeenCalledWith(null);
+});
+
+it('says whether the system settings opened', async () => {
+  Linking.openSettings
+    .mockResolvedValueOnce()
+    .mockRejectedValueOnce(new Error());
+  expect(await microphone.openSettings()).toBe(true);
+  expect(await microphone.openSettings()).toBe(false);
+});
