@@ -5,6 +5,7 @@ const SCRIPTS = {
   expo: 'expo/bin/cli',
   jest: 'jest/bin/jest',
   playwright: '@playwright/test/cli',
+  tsx: 'tsx/cli',
 } as const;
 
 const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
