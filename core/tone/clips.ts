@@ -1,5 +1,7 @@
 import { endOf, type Span } from '@/core/morse/timing';
 
+import { RAMP_MS } from './styles';
+
 /** One file's worth of tones, with their gaps rendered in. */
 export interface Clip {
   readonly spans: readonly Span[];
@@ -54,4 +56,16 @@ export function clipsOf(spans: readonly Span[]): Clip[] {
     first = cut;
   }
   return clips;
+}
+
+/** A player has rendered up to this far past the position that it reports. */
+const RENDERED_AHEAD_MS = 55;
+
+/** Whether a player at this position can be cut off without touching a tone. */
+export function isQuietAt(clip: Clip, positionMs: number): boolean {
+  return !clip.spans.some(
+    (span) =>
+      positionMs > span.startMs - RENDERED_AHEAD_MS &&
+      positionMs < endOf(span) + RAMP_MS,
+  );
 }

@@ -1,16 +1,18 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
 import { endOf } from '@/core/morse/timing';
-import type { Clip } from '@/core/tone/clips';
+import { isQuietAt, type Clip } from '@/core/tone/clips';
 
 import type { Ending } from './toneSource';
 
 const FADE_STEP_MS = 8;
+/** Lets what a muted player has already rendered play out. */
+const DRAIN_MS = 60;
 
 export interface ClipPlayer {
   play(): Promise<Ending>;
-  /** Ends the sound over `fadeMs`, if it is playing, and frees the player. */
-  close(fadeMs: number): void;
+  /** Ends the sound and frees the player. A second call can hurry the first. */
+  close(withinMs: number): void;
 }
 
 /** Loads one file. The player is used once, so nothing can resume it later. */
@@ -21,7 +23,7 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
   const lastToneEndsMs = endOf(clip.spans[clip.spans.length - 1]);
   let end: ((ending: Ending) => void) | null = null;
   let failed = false;
-  let closed = false;
+  let fadeMs = Infinity;
   let onceLoaded: (() => void) | null = null;
 
   /** expo-audio has no interruption event: a pause that we did not ask for is one. */
@@ -55,12 +57,22 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
     player.release();
   }
 
-  /** A file has no ramp where we stop it, so the volume goes down in steps. */
-  function fade(step: number, steps: number): void {
-    if (step > steps + 1) return free();
-    player.volume =
-      volume * Math.max(0, Math.cos((step / steps) * (Math.PI / 2)));
-    setTimeout(() => fade(step + 1, steps), FADE_STEP_MS);
+  function muteAndFree(): void {
+    player.volume = 0;
+    setTimeout(free, DRAIN_MS);
+  }
+
+  /**
+   * A file has no ramp where we stop it. So it is cut in its next gap, and
+   * until then the volume goes down in steps too small to click.
+   */
+  function fade(done: number): void {
+    if (done >= 1 || isQuietAt(clip, player.currentTime * 1000)) {
+      return muteAndFree();
+    }
+    const next = Math.min(1, done + FADE_STEP_MS / fadeMs);
+    player.volume = volume * Math.cos((next * Math.PI) / 2);
+    setTimeout(() => fade(next), FADE_STEP_MS);
   }
 
   return {
@@ -76,16 +88,16 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
         }
       }),
 
-    close(fadeMs) {
-      if (closed) return;
-      closed = true;
+    close(withinMs) {
+      const closing = fadeMs < Infinity;
+      fadeMs = Math.min(fadeMs, withinMs);
+      if (closing) return;
       if (!end) return free();
       finish('stopped');
-      const steps = Math.ceil(fadeMs / FADE_STEP_MS);
-      if (player.isLoaded) return fade(1, steps);
+      if (player.isLoaded) return fade(0);
       // A browser raises an error if a file is paused before it has begun.
       player.volume = 0;
-      onceLoaded = () => fade(steps, steps);
+      onceLoaded = muteAndFree;
     },
   };
 }

@@ -9,7 +9,7 @@ import type { Ending, Sound } from './toneSource';
 
 export interface FilePlayback {
   readonly ending: Promise<Ending>;
-  stop(fadeMs: number): void;
+  stop(withinMs: number): void;
 }
 
 let cache: ToneCache | undefined;
@@ -25,9 +25,9 @@ export function playFiles(spans: readonly Span[], sound: Sound): FilePlayback {
     return clip && loadClip(cache(clip, sound), clip, sound.volume);
   }
 
-  function stop(fadeMs: number): void {
+  function stop(withinMs: number): void {
     stopped = true;
-    current?.close(fadeMs);
+    current?.close(withinMs);
     next?.close(0);
   }
 
@@ -48,6 +48,6 @@ export function playFiles(spans: readonly Span[], sound: Sound): FilePlayback {
 
   const ending = run()
     .catch((): Ending => 'failed')
-    .finally(() => stop(0));
+    .finally(() => stopped || stop(0));
   return { ending, stop };
 }

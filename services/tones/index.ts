@@ -5,29 +5,31 @@ import { playFiles, type FilePlayback } from './filePlayback';
 import { keyToneOff, keyToneOn, restKeyTone, wakeKeyTone } from './keyTone';
 import type { ToneSource } from './toneSource';
 
-/** Stop's fade ends within the next file's lead. The key cannot wait so long. */
-const FADE_MS = { stop: 120, key: 24 } as const;
+/** How long a sound may take to end: it must be gone before the next begins. */
+const ENDS_WITHIN_MS = { stop: 500, nextFile: 120, key: 24 } as const;
 
-let playing: FilePlayback | null = null;
+let latest: FilePlayback | null = null;
+let playing = false;
 
 export const tones: ToneSource = {
   async play(spans, sound) {
-    playing?.stop(FADE_MS.stop);
+    latest?.stop(ENDS_WITHIN_MS.nextFile);
     const playback = playFiles(spans, sound);
-    playing = playback;
+    latest = playback;
+    playing = true;
     const ending = await playback.ending;
-    if (playing === playback) playing = null;
+    if (latest === playback) playing = false;
     return ending;
   },
 
-  stop: () => playing?.stop(FADE_MS.stop),
+  stop: () => latest?.stop(ENDS_WITHIN_MS.stop),
 
   wakeKey: wakeKeyTone,
   restKey: restKeyTone,
 
   keyDown() {
     keyToneOn();
-    playing?.stop(FADE_MS.key);
+    latest?.stop(ENDS_WITHIN_MS.key);
   },
 
   keyUp: keyToneOff,
@@ -38,7 +40,7 @@ export const tones: ToneSource = {
       ({ type }) => {
         // On Android our own file takes the audio focus from the key. While
         // it plays, a real interruption shows as that file's ending.
-        const ownFile = Platform.OS === 'android' && playing !== null;
+        const ownFile = Platform.OS === 'android' && playing;
         if (type === 'began' && !ownFile) listener();
       },
     );

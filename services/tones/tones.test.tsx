@@ -11,6 +11,7 @@ jest.mock('expo-audio', () => ({
     const player = {
       isLoaded: true,
       paused: true,
+      currentTime: 0.16,
       play: jest.fn(() => void (player.paused = false)),
       pause: jest.fn(),
       release: jest.fn(),
@@ -100,13 +101,29 @@ it('fades one sound out for the next', async () => {
   await wait(60);
   expect(players()[0].volume).toBeGreaterThan(0);
   expect(players()[0].volume).toBeLessThan(0.5);
-  await wait(90);
+  await wait(70);
+  expect(players()[0].volume).toBe(0);
+  await wait(100);
   expect(await first).toBe('stopped');
   expect(players().map(({ release }) => release.mock.calls.length)).toEqual([
     1, 0,
   ]);
   tones.stop();
-  await wait(200);
+  await wait(600);
+});
+
+it('stops as soon as the file reaches a gap', async () => {
+  void tones.play(SOS, SOUND);
+  await wait();
+  const [player] = players();
+  tones.stop();
+  await wait(100);
+  expect(player.release).not.toHaveBeenCalled();
+  player.currentTime = 0.5;
+  await wait(10);
+  expect(player.volume).toBe(0);
+  await wait(100);
+  expect(player.release).toHaveBeenCalled();
 });
 
 it('plays the longest message with two players at most', async () => {
