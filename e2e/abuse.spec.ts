@@ -1,0 +1,156 @@
+import { seededRandom } from '@/test/random';
+
+import { isSounding } from './support/ear';
+import { fingerOnKey } from './support/finger';
+import {
+  button,
+  expect,
+  openApp,
+  openTab,
+  setBackground,
+} from './support/fixtures';
+import { hearPattern, startAndSkip } from './support/learner';
+import { openCaptures, test } from './support/microphone';
+
+test('check 12: with the network off every tab works, and no request leaves the origin', async ({
+  page,
+  context,
+  origin,
+}) => {
+  const requests = [];
+  context.on('request', (request) => requests.push(request.url()));
+  await openApp(page);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+
+  await startAndSkip(page);
+  await (await fingerOnKey(page)).pattern(await hearPattern(page));
+  await expect(page.getByText('+10 XP')).toBeVisible();
+  await hearPattern(page);
+  for (const name of ['Exit lesson', 'Leave']) await button(page, name).tap();
+
+  await openTab(page, 'key');
+  await (await fingerOnKey(page)).pattern('.-.');
+  for (const name of ['Save message', 'Playback', /^RKeyed|^R Keyed/, 'Play'])
+    await button(page, name).tap();
+  expect(await hearPattern(page)).toBe('.-.');
+  await button(page, 'Back').tap();
+
+  await openTab(page, 'receive');
+  await page.getByTestId('mic').tap();
+  await expect(page.getByTestId('received-text')).toHaveText('PARIS', {
+    timeout: 30_000,
+  });
+
+  await openTab(page, 'chart');
+  await button(page, /^Hear 7/).tap();
+  expect(await hearPattern(page)).toBe('--...');
+
+  await openTab(page, 'settings');
+  await page.getByRole('radio', { name: 'Buzz' }).tap();
+  expect(await hearPattern(page)).toBe('-.-');
+
+  expect(requests.length).toBeGreaterThan(3);
+  expect(
+    requests.filter(
+      (url) => !url.startsWith('data:') && new URL(url).origin !== origin,
+    ),
+  ).toEqual([]);
+});
+
+/** The middle of a control that a finger could reach, picked by a number from 0 to 1. */
+function pickControl([selector, pick]) {
+  const points = [...document.querySelectorAll(selector)].flatMap((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const point = { x: x + width / 2, y: y + height / 2 };
+    return element.contains(document.elementFromPoint(point.x, point.y))
+      ? [point]
+      : [];
+  });
+  return points[Math.floor(pick * points.length)];
+}
+
+const CONTROLS =
+  '[role=button],[role=switch],[role=radio],[role=slider],textarea';
+const BACKS =
+  '[aria-label=Back],[aria-label="Exit lesson"],[role=dialog] [role=button]';
+
+test('2,000 random taps, holds, tab changes, backs and backgroundings break nothing', async ({
+  page,
+}) => {
+  test.setTimeout(900_000);
+  await openApp(page);
+  const random = seededRandom(2000);
+  const cdp = await page.context().newCDPSession(page);
+  const touch = (type, point) =>
+    cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: point ? [point] : [],
+    });
+  const anywhere = () => ({ x: 390 * random(), y: 844 * random() });
+  const find = (selector) => page.evaluate(pickControl, [selector, random()]);
+  const background = async () => {
+    await setBackground(page, true);
+    await setBackground(page, false);
+  };
+  const press = async (point, meanwhile, end = 'touchEnd') => {
+    if (!point) return;
+    await touch('touchStart', point);
+    await meanwhile?.();
+    await touch(end);
+  };
+  const hold = async (meanwhile, end) =>
+    press(
+      (await find('[data-testid=key],[data-testid=mic]')) ?? anywhere(),
+      meanwhile,
+      end,
+    );
+  const tapControl = async () => press(await find(CONTROLS));
+  const changeTab = async () => press(await find('[role=tab]'));
+  const actions = [
+    ...Array(6).fill(tapControl),
+    changeTab,
+    changeTab,
+    () => press(anywhere()),
+    () => hold(() => page.waitForTimeout(250 * random())),
+    () => hold(undefined, 'touchCancel'),
+    () => hold(background),
+    async () => press(await find(BACKS)),
+    () =>
+      page.keyboard.press(['Escape', 'Space', 'e'][Math.floor(3 * random())]),
+    background,
+  ];
+  const seen = new Set();
+  for (let step = 0; step < 2000; step++) {
+    await actions[Math.floor(random() * actions.length)]();
+    if (step % 5 === 0)
+      (await page.getByRole('heading').allTextContents()).forEach((title) =>
+        seen.add(title),
+      );
+  }
+
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      'Lesson',
+      'Key',
+      'Receive',
+      'Chart',
+      'Settings',
+      'Playback',
+    ]),
+  );
+  expect(seen).not.toContain('Something went wrong');
+  // What may rightly still sound or listen is ended by going back to Learn.
+  await expect(async () => {
+    for (const name of ['Leave', 'Cancel', 'Back', 'Exit lesson', 'Continue']) {
+      if (await button(page, name).isVisible())
+        await button(page, name).tap({ timeout: 1000 });
+    }
+    await page.getByTestId('tab-learn').tap({ timeout: 1000 });
+  }).toPass();
+  await expect.poll(() => openCaptures(page)).toEqual([]);
+  await page.waitForFunction(
+    "ear.media.every((media) => media.paused) && ear.engines.every(({ state }) => state === 'suspended')",
+  );
+  expect(await isSounding(page)).toBe(false);
+});
