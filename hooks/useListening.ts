@@ -39,6 +39,7 @@ function onAppState(state: string): void {
 
 /** Joins the Receive tab to the microphone for as long as it is in view. */
 export function useListening(): Listening {
+  // Shallow, because the store is set for every chunk even when nothing changed.
   const receiver = useReceiver(useShallow((state) => state));
   const sensitivity = useSaved((saved) => saved.settings.sensitivity);
   const focused = useIsFocused();

@@ -52,7 +52,7 @@ const PICTURES: Readonly<Record<string, Picture>> = {
   favicon: { pixels: 48, art: PLAIN, scale: 1, opaque: true },
 };
 
-/** Redraws assets/ with Chromium: `npx tsx scripts/drawIcons.ts`. */
+/** Redraws assets/ with Chromium: `npm run icons`. */
 async function drawIcons(): Promise<void> {
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();

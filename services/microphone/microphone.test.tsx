@@ -62,17 +62,17 @@ it('streams unprocessed sound, and writes no file', async () => {
   expect(listener.samples.mock.calls.flat()).toEqual(chunks);
 });
 
-it('gives the speaker back once the session is released, and stays silent after Stop', async () => {
+it('gives iOS its speaker back once the session is released, and stays silent after Stop', async () => {
   await microphone.start(listener);
   void microphone.stop();
   phone.hear(new Float32Array(100));
   await wait(100);
   expect(phone.config).toBeNull();
-  expect(setAudioModeAsync).toHaveBeenCalledTimes(ios ? 0 : 1);
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
   await wait(10_000);
-  expect(setAudioModeAsync.mock.calls).toEqual([
-    [expect.objectContaining({ allowsRecording: false })],
-  ]);
+  expect(setAudioModeAsync.mock.calls).toEqual(
+    ios ? [[expect.objectContaining({ allowsRecording: false })]] : [],
+  );
   expect(listener.samples).not.toHaveBeenCalled();
   expect(listener.failed).not.toHaveBeenCalled();
 });
