@@ -81,7 +81,7 @@ test('reloading during a save, 50 times, never leaves half a lesson', async ({
   for (let round = 0; round < 50; round++) {
     await Promise.all([
       page.waitForEvent('load', { timeout: 60_000 }),
-      page.evaluate(finishAndReloadAt, round % 17),
+      page.evaluate(finishAndReloadAt, Math.floor(round * 0.6)),
     ]);
     await expect(button(page, 'Start lesson')).toBeVisible();
     const saved = (await page.getByTestId('session').count()) > 0;

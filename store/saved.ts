@@ -58,13 +58,8 @@ export async function changeSettings(change: Partial<Settings>): Promise<void> {
   }
 }
 
-/** Counts as done only once it is read back, so the next lesson builds on it. */
-function writeCourse(write: Promise<void>): Promise<boolean> {
-  return written(
-    write.then(async () => {
-      useSaved.setState({ course: await repository.course() });
-    }),
-  );
+function writeCourse(write: Promise<Course>): Promise<boolean> {
+  return written(write.then((course) => useSaved.setState({ course })));
 }
 
 export function saveLesson(record: LessonRecord): Promise<boolean> {

@@ -13,7 +13,7 @@ export function createMemoryRepository(): Repository {
   let stats = {};
   let messages = [];
   const without = (list, id) => list.filter((item) => item.id !== id);
-  return {
+  const repository: Repository = {
     settings: async () => settings,
     saveSettings: async (next) => void (settings = next),
     course: async () => ({
@@ -28,12 +28,15 @@ export function createMemoryRepository(): Repository {
       progress = record.progress;
       sessions = [record.session, ...without(sessions, record.session.id)];
       for (const stat of record.stats) stats[stat.char] = stat;
+      return repository.course();
     },
     async resetCourse() {
       [progress, sessions, stats] = [NO_PROGRESS, [], {}];
+      return repository.course();
     },
     messages: async (count) => messages.slice(0, count),
     addMessage: async (message) => void messages.unshift(message),
     deleteMessage: async (id) => void (messages = without(messages, id)),
   };
+  return repository;
 }

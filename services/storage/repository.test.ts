@@ -120,9 +120,9 @@ describe('SQLite', () => {
     [
       'saveLesson',
       finishLesson({ id: 'two', wrong: 4, before: { totalXp: 5 } }),
-      5,
+      8,
     ],
-    ['resetCourse', undefined, 5],
+    ['resetCourse', undefined, 8],
     ['saveSettings', CHANGED, 1],
     ['addMessage', message('b'), 1],
     ['deleteMessage', 'a', 1],

@@ -23,9 +23,9 @@ export interface Repository {
   settings(): Promise<Settings>;
   saveSettings(settings: Settings): Promise<void>;
   course(): Promise<Course>;
-  /** Saving the same lesson again changes nothing. */
-  saveLesson(record: LessonRecord): Promise<void>;
-  resetCourse(): Promise<void>;
+  /** Returns the course as it now is. Saving a lesson again changes nothing. */
+  saveLesson(record: LessonRecord): Promise<Course>;
+  resetCourse(): Promise<Course>;
   /** The newest `count`, newest first. */
   messages(count: number): Promise<SavedMessage[]>;
   addMessage(message: SavedMessage): Promise<void>;

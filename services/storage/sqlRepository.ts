@@ -8,7 +8,7 @@ import { checkedSettings } from '@/core/records/settings';
 import { createSerialQueue } from '@/services/serialQueue';
 
 import type { Database, Row, SqlValue } from './database';
-import { RECENT_SESSIONS, type Repository } from './repository';
+import { RECENT_SESSIONS, type Course, type Repository } from './repository';
 
 const RECENT_SESSIONS_SQL = `
   SELECT *, iif(json_valid(errors), errors, '{}') AS errorsJson,
@@ -33,8 +33,35 @@ export function createSqlRepository(database: Database): Repository {
     );
   }
 
-  const transaction = (task: () => Promise<void>): Promise<void> =>
-    queued(() => database.withTransactionAsync(task));
+  async function readCourse(): Promise<Course> {
+    const [[progress = {}], stats, sessions] = await Promise.all([
+      select('SELECT * FROM Progress'),
+      select('SELECT * FROM CharStat ORDER BY char'),
+      select(RECENT_SESSIONS_SQL),
+    ]);
+    return {
+      progress: checkedProgress(progress),
+      stats: stats.map(checkedStat),
+      sessions: sessions.map((row) =>
+        checkedSession({
+          ...row,
+          errors: JSON.parse(String(row.errorsJson)),
+        }),
+      ),
+      highestPlayed: Number(sessions[0]?.highestPlayed) || 0,
+    };
+  }
+
+  /** Reads back before it commits, so what is shown is never behind the file. */
+  const changeCourse = (change: () => Promise<void>): Promise<Course> =>
+    queued(async () => {
+      let course!: Course;
+      await database.withTransactionAsync(async () => {
+        await change();
+        course = await readCourse();
+      });
+      return course;
+    });
 
   return {
     settings: () =>
@@ -46,28 +73,10 @@ export function createSqlRepository(database: Database): Repository {
     saveSettings: (settings) =>
       queued(() => put('Settings', [{ id: 1, ...checkedSettings(settings) }])),
 
-    course: () =>
-      queued(async () => {
-        const [[progress = {}], stats, sessions] = await Promise.all([
-          select('SELECT * FROM Progress'),
-          select('SELECT * FROM CharStat ORDER BY char'),
-          select(RECENT_SESSIONS_SQL),
-        ]);
-        return {
-          progress: checkedProgress(progress),
-          stats: stats.map(checkedStat),
-          sessions: sessions.map((row) =>
-            checkedSession({
-              ...row,
-              errors: JSON.parse(String(row.errorsJson)),
-            }),
-          ),
-          highestPlayed: Number(sessions[0]?.highestPlayed) || 0,
-        };
-      }),
+    course: () => queued(readCourse),
 
     saveLesson: ({ session, progress, stats }) =>
-      transaction(async () => {
+      changeCourse(async () => {
         const errors = JSON.stringify(session.errors);
         await put('LessonSession', [{ ...session, errors }]);
         await put('CharStat', stats);
@@ -75,7 +84,7 @@ export function createSqlRepository(database: Database): Repository {
       }),
 
     resetCourse: () =>
-      transaction(async () => {
+      changeCourse(async () => {
         for (const table of ['Progress', 'LessonSession', 'CharStat']) {
           await database.execAsync(`DELETE FROM ${table}`);
         }
