@@ -22,7 +22,7 @@ import { useSaved } from '@/store/saved';
 import { useKey, type KeyTarget } from './useKey';
 import { useStoreTimer, type Due } from './useStoreTimer';
 
-export interface FreeKeying {
+interface FreeKeying {
   readonly controls: KeyControls;
   readonly tier: Tier;
   readonly held: boolean;

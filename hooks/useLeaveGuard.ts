@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 
-export interface LeaveGuard {
+interface LeaveGuard {
   readonly asking: boolean;
   stay(): void;
   leave(): void;

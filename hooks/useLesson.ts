@@ -19,7 +19,7 @@ import { usePlayer } from './usePlayer';
 import { useStayAwake } from './useStayAwake';
 import { useStoreTimer, type Due } from './useStoreTimer';
 
-export interface LessonInHand {
+interface LessonInHand {
   readonly level: number;
   readonly lesson: Lesson;
   readonly controls: KeyControls;

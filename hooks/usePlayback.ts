@@ -9,7 +9,7 @@ import { loadNewestMessages, useSaved } from '@/store/saved';
 import { usePlayer } from './usePlayer';
 import { useStayAwake } from './useStayAwake';
 
-export interface Playback {
+interface Playback {
   readonly length: number;
   readonly glyphs: readonly Glyph[];
   readonly playable: boolean;

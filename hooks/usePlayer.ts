@@ -11,7 +11,7 @@ import { useSaved } from '@/store/saved';
 
 import { useForeground } from './useForeground';
 
-export interface Player {
+interface Player {
   readonly playing: boolean;
   play(spans: readonly Span[]): Promise<Ending>;
   /** Plays one character at the tier's speed. */

@@ -14,7 +14,7 @@ import { tierDotMs } from '@/core/keying/tiers';
 
 import { saveLesson, useSaved } from './saved';
 
-export type SaveState = 'saving' | 'saved' | 'failed';
+type SaveState = 'saving' | 'saved' | 'failed';
 
 /** The lesson in hand. Nothing of it is stored until its last answer. */
 interface LessonRun {

@@ -4,7 +4,7 @@ import { endOf, withIdealMark, type Span } from '@/core/morse/timing';
 import type { Answer } from './scoring';
 import { judge, type Verdict } from './verdict';
 
-export const LESSON_WAIT_MS = {
+const LESSON_WAIT_MS = {
   /** The silence that ends an answer. */
   answer: 1500,
   right: 800,
@@ -46,7 +46,7 @@ export type LessonEvent =
         | 'resume';
     };
 
-export type LessonPhase = 'introduction' | 'prompt' | 'verdict' | 'finished';
+type LessonPhase = 'introduction' | 'prompt' | 'verdict' | 'finished';
 
 const BLANK = { presses: [], downAtMs: null, verdict: null } as const;
 

@@ -25,7 +25,7 @@ export interface Outcome extends LessonRecord {
   readonly streakGrew: boolean;
 }
 
-export interface PlayedLesson {
+interface PlayedLesson {
   readonly id: string;
   readonly startedAt: Date;
   readonly endedAt: Date;

@@ -9,7 +9,7 @@ import {
 import type { KeyEvent } from './events';
 
 /** The silence, in dots, that closes a letter and that adds a space. */
-export const CLOSES_AFTER_DOTS = { letter: 2, word: 5 } as const;
+const CLOSES_AFTER_DOTS = { letter: 2, word: 5 } as const;
 
 const LETTERS_KEPT = 16;
 

@@ -56,7 +56,7 @@ export function parentOf(node: TreeNode): TreeNode {
   return BY_PATTERN.get(node.pattern.slice(0, -1)) ?? node;
 }
 
-export interface TreePath {
+interface TreePath {
   /** From the root to the last node reached. */
   readonly nodes: readonly TreeNode[];
   readonly leftTree: boolean;

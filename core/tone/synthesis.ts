@@ -11,7 +11,7 @@ function greatestDivisor(a: number, b: number): number {
 }
 
 /** The shortest run of samples after which a whole-hertz tone repeats. */
-export function toneCycle(voice: Voice, sampleRate: number): Float32Array {
+function toneCycle(voice: Voice, sampleRate: number): Float32Array {
   const { frequencyHz } = voice;
   const cycle = new Float32Array(
     sampleRate / greatestDivisor(sampleRate, frequencyHz),

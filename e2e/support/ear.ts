@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** A tone as it reached the speaker. Its length is taken at half height. */
-export interface HeardTone {
+interface HeardTone {
   source: 'file' | 'key';
   startMs: number;
   durationMs: number;
