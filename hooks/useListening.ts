@@ -16,7 +16,7 @@ import { useSaved } from '@/store/saved';
 
 import { useStayAwake } from './useStayAwake';
 
-export interface Listening extends Receiver {
+interface Listening extends Receiver {
   readonly sensitivity: number;
   toggle(): void;
   openSettings(): Promise<boolean>;

@@ -9,7 +9,7 @@ export function shareOf(levelDb: number): number {
   return Math.min(1, Math.max(0, 1 - levelDb / SILENCE_DB));
 }
 
-export interface TraceShapes {
+interface TraceShapes {
   /** SVG paths. */
   readonly level: string;
   readonly line: string;
