@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { sessionQueue } from '@/services/sessionQueue';
 import { enterPlaybackMode } from '@/services/tones/audioSession';
@@ -10,12 +10,9 @@ import { createStudioDriver } from './studioDriver';
 
 const capture = createCapture(createStudioDriver(), sessionQueue);
 
-/**
- * iOS is left in its recording mode, in which tones are faint. Android has no
- * such mode, and there this would switch an incoming call to the speaker.
- */
+/** iOS is left in its recording mode, in which tones are faint. */
 async function leaveRecordingMode(): Promise<void> {
-  if (Platform.OS !== 'ios' || capture.wanted()) return;
+  if (capture.wanted()) return;
   // During a call the change is refused, and the next tone makes it.
   await enterPlaybackMode().catch(() => undefined);
 }

@@ -3,6 +3,7 @@ import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 import { endOf } from '@/core/morse/timing';
 import { isQuietAt, type Clip } from '@/core/tone/clips';
 
+import { timersFrozen } from './timersFrozen';
 import type { Ending } from './toneSource';
 
 const FADE_STEP_MS = 8;
@@ -54,6 +55,8 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
   function free(): void {
     subscription.remove();
     player.pause();
+    // Android keeps a released player, and resumes it, unless it is removed.
+    player.remove();
     player.release();
   }
 
@@ -67,9 +70,8 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
    * until then the volume goes down in steps too small to click.
    */
   function fade(done: number): void {
-    if (done >= 1 || isQuietAt(clip, player.currentTime * 1000)) {
-      return muteAndFree();
-    }
+    const quiet = player.paused || isQuietAt(clip, player.currentTime * 1000);
+    if (quiet || done >= 1) return muteAndFree();
     const next = Math.min(1, done + FADE_STEP_MS / fadeMs);
     player.volume = volume * Math.cos((next * Math.PI) / 2);
     setTimeout(() => fade(next), FADE_STEP_MS);
@@ -94,6 +96,7 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
       if (closing) return;
       if (!end) return free();
       finish('stopped');
+      if (timersFrozen()) return free();
       if (player.isLoaded) return fade(0);
       // A browser raises an error if a file is paused before it has begun.
       player.volume = 0;

@@ -8,6 +8,7 @@ import {
 import { harmonicsOf, RAMP_MS } from '@/core/tone/styles';
 
 import { enterPlaybackMode } from './audioSession';
+import { timersFrozen } from './timersFrozen';
 import type { Sound } from './toneSource';
 
 const RAMP_S = RAMP_MS / 1000;
@@ -97,12 +98,15 @@ export function keyToneOff(): void {
   if (level > 0) rampTo(0);
 }
 
+function suspend(): void {
+  engine?.context.suspend().catch(() => undefined);
+}
+
 export function restKeyTone(): void {
   if (!awake) return;
   awake = null;
   keyToneOff();
   AudioManager.observeAudioInterruptions(false);
-  restTimer = setTimeout(() => {
-    engine?.context.suspend().catch(() => undefined);
-  }, REST_AFTER_MS);
+  if (timersFrozen()) suspend();
+  else restTimer = setTimeout(suspend, REST_AFTER_MS);
 }

@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 
 import { paceAt, textSpans } from '@/core/morse/timing';
@@ -14,6 +14,7 @@ jest.mock('expo-audio', () => ({
       currentTime: 0.16,
       play: jest.fn(() => void (player.paused = false)),
       pause: jest.fn(),
+      remove: jest.fn(),
       release: jest.fn(),
       addListener: (_, listener) => (
         (player.report = listener),
@@ -76,11 +77,9 @@ it('plays a cached WAV file in silent mode, and writes it again if the system to
     players().at(-1).report({ didJustFinish: true });
     expect(await ending).toBe('finished');
   }
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({
-      playsInSilentMode: true,
-      interruptionMode: 'doNotMix',
-    }),
+  const mode = { playsInSilentMode: true, interruptionMode: 'doNotMix' };
+  expect(setAudioModeAsync.mock.calls.flat()).toMatchObject(
+    Platform.OS === 'ios' ? [mode, mode] : [],
   );
 });
 
@@ -91,6 +90,7 @@ it('takes a pause by the system as an interruption, and frees the player so that
   player.paused = true;
   player.report({ playing: false, currentTime: 0.4 });
   expect(await ending).toBe('interrupted');
+  expect(player.remove).toHaveBeenCalled();
   expect(player.release).toHaveBeenCalled();
 });
 
@@ -124,6 +124,15 @@ it('stops as soon as the file reaches a gap', async () => {
   expect(player.volume).toBe(0);
   await wait(100);
   expect(player.release).toHaveBeenCalled();
+});
+
+it('frees a player at once in the background, where no timer would', async () => {
+  void tones.play(SOS, SOUND);
+  await wait();
+  AppState.currentState = 'background';
+  tones.stop();
+  AppState.currentState = 'active';
+  expect(players()[0].release).toHaveBeenCalled();
 });
 
 it('plays the longest message with two players at most', async () => {
