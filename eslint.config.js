@@ -65,6 +65,16 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', colourLiteral] },
   },
   {
+    files: ['store/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['@/services/**'], allowTypeImports: true }] },
+      ],
+    },
+  },
+  {
     files: ['core/**/*.ts'],
     ignores: TESTS,
     rules: {

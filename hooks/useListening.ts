@@ -4,16 +4,14 @@ import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { microphone } from '@/services/microphone';
+import { applySensitivity, useReceiver, type Receiver } from '@/store/receiver';
+import { useSaved } from '@/store/saved';
+
 import {
-  applySensitivity,
   recheckPermission,
   startListening,
   stopListening,
-  useReceiver,
-  type Receiver,
-} from '@/store/receiver';
-import { useSaved } from '@/store/saved';
-
+} from './listeningActions';
 import { useStayAwake } from './useStayAwake';
 
 interface Listening extends Receiver {

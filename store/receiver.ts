@@ -8,15 +8,11 @@ import {
 } from '@/core/decoder/reading';
 import type { MorseSymbol } from '@/core/morse/transcript';
 import {
-  needsPermission,
+  INPUT_SAMPLE_RATE,
   type InputFault,
   type ReceptionStatus,
 } from '@/core/records/reception';
-import { microphone } from '@/services/microphone';
-import {
-  INPUT_SAMPLE_RATE,
-  type InputListener,
-} from '@/services/microphone/audioInput';
+import type { InputListener } from '@/services/microphone/audioInput';
 
 /** What changes a few times a message. */
 export interface Receiver {
@@ -50,8 +46,6 @@ const PITCH_STEP_HZ = 10;
 
 /** One for the app's whole run, so text and speed outlast every stop. */
 let shared: Decoder | undefined;
-/** Stands for the latest tap, so that an earlier one's answers are ignored. */
-let current: InputListener | null = null;
 /** Until the text grows, the speed is that of an earlier sender. */
 let textAtStart = '';
 
@@ -67,7 +61,7 @@ function statusOf(reading: Reading): ReceptionStatus {
   return trace.every(({ levelDb }) => levelDb <= SILENCE_DB) ? 'muted' : 'idle';
 }
 
-function publish(
+export function publish(
   change: Partial<Pick<Receiver, 'phase' | 'fault'>> = {},
 ): void {
   const reading = decoder().read();
@@ -84,51 +78,28 @@ function publish(
   });
 }
 
-function newListener(): InputListener {
-  return {
-    samples(samples) {
-      decoder().push(samples);
-      publish();
-    },
-    levels(levelsDb) {
-      decoder().pushLevels(levelsDb);
-      publish();
-    },
-    betweenMessages: () => decoder().read().idle,
-    failed: stopListening,
-  };
-}
+/** Gives the decoder what the microphone hears. */
+export const decoderInput: Omit<InputListener, 'failed'> = {
+  samples(samples) {
+    decoder().push(samples);
+    publish();
+  },
+  levels(levelsDb) {
+    decoder().pushLevels(levelsDb);
+    publish();
+  },
+  betweenMessages: () => decoder().read().idle,
+};
 
-export async function startListening(): Promise<void> {
-  if (current) return;
-  const listener = (current = newListener());
+export function beginReception(): void {
   textAtStart = decoder().read().text;
   publish({ phase: 'asking', fault: null });
-  const refusal = await microphone.ask().catch((): InputFault => 'denied');
-  if (current !== listener) return;
-  if (refusal) return stopListening(refusal);
-  publish({ phase: 'opening' });
-  const fault = await microphone.start(listener);
-  if (current !== listener) return;
-  if (fault) return stopListening(fault);
-  publish({ phase: 'on' });
 }
 
-/** Frees the microphone and closes the last letter. */
-export function stopListening(fault: InputFault | null = null): void {
-  if (!current) return;
-  current = null;
-  void microphone.stop();
+/** Closes the last letter. */
+export function endReception(fault: InputFault | null): void {
   decoder().stop();
   publish({ phase: 'off', fault });
-}
-
-/** Takes a refusal off the screen once the system settings have lifted it. */
-export async function recheckPermission(): Promise<void> {
-  const refused = (): boolean => needsPermission(useReceiver.getState().fault);
-  if (!refused()) return;
-  const allowed = await microphone.allowed().catch(() => false);
-  if (allowed && refused()) publish({ fault: null });
 }
 
 export function clearReceived(): void {

@@ -1,3 +1,6 @@
+/** Holds every pitch that the decoder looks for, in the fewest samples. */
+export const INPUT_SAMPLE_RATE = 16_000;
+
 /** Why the microphone did not start, or stopped without being asked to. */
 export type InputFault =
   | 'denied'

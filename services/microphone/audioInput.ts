@@ -1,8 +1,5 @@
 import type { InputFault } from '@/core/records/reception';
 
-/** Holds every pitch that the decoder looks for, in the fewest samples. */
-export const INPUT_SAMPLE_RATE = 16_000;
-
 /** About how much sound comes at once. Chunks are uneven on a phone. */
 export const CHUNK_MS = 64;
 

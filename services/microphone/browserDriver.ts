@@ -1,6 +1,6 @@
-import type { InputFault } from '@/core/records/reception';
+import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/records/reception';
 
-import { CHUNK_MS, INPUT_SAMPLE_RATE } from './audioInput';
+import { CHUNK_MS } from './audioInput';
 import type { Driver } from './capture';
 
 /** Made for speech, all three take a steady tone for noise and remove it. */

@@ -6,9 +6,9 @@ import {
 } from '@siteed/expo-audio-studio';
 import { Platform } from 'react-native';
 
-import type { InputFault } from '@/core/records/reception';
+import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/records/reception';
 
-import { CHUNK_MS, INPUT_SAMPLE_RATE, type InputListener } from './audioInput';
+import { CHUNK_MS, type InputListener } from './audioInput';
 import type { Driver } from './capture';
 
 /** The library's native module, which it exports without a type. */
