@@ -3,6 +3,8 @@ import { clamp, dbOf, median, ramp, TINY } from './math';
 import { FRAME_MS } from './reading';
 import type { WeighedPulse } from './weigh';
 
+const { max, min } = Math;
+
 /** Clicks are faint: they need a tone this many times above the floor. */
 const LEAST_HEADROOM = 80;
 /** A click has this many times the power of the frames before it. */
@@ -14,12 +16,12 @@ const MINOR_RISE = 1 / 6;
 /** Even a lively room's echo dies this fast, and at least this far. */
 const ECHO = { dbPerMs: 0.07, depthDb: 24 };
 /** Echo may cancel a held tone by this much, but hardly by that much. */
-const CANCEL_DB = { often: 12, never: 28 };
+const CANCEL_DB = { often: 15, never: 30 };
 /** The level after a click is compared with this many frames before it. */
 const LOOK_BACK_FRAMES = 6;
 /** In nats: what a clear click is worth, and what moving the key costs. */
 const SURE = 6;
-const MOVE_COST = 1;
+const MOVE_COST = 1.5;
 
 interface Click {
   /** In frames from the band's start. */
@@ -35,13 +37,13 @@ function findClicks(splash: Float32Array): Click[] {
     const before = splash[i - 1];
     const after = splash[i + 1];
     if (splash[i] < before || splash[i] <= after) continue;
-    const base = Math.min(before, splash[i - 2]);
+    const base = min(before, splash[i - 2]);
     if (splash[i] < LEAST_RISE * base) continue;
     const total = before + splash[i] + after;
     places.push(i + (after - before) / total);
     sizes.push(total - 3 * base);
   }
-  const top = Math.max(...sizes);
+  const top = max(...sizes);
   const typical = median(
     sizes.filter((size) => size > top * MINOR_RISE),
     top,
@@ -56,7 +58,7 @@ function findClicks(splash: Float32Array): Click[] {
 
 function peakOf(level: Float32Array, first: number, last: number): number {
   let peak = TINY;
-  for (let i = Math.max(0, first); i <= last; i++) {
+  for (let i = max(0, first); i <= last; i++) {
     if (level[i] > peak) peak = level[i];
   }
   return peak;
@@ -78,7 +80,7 @@ function follow(
   const stay = same.cost + click.weight;
   const move = other.cost + MOVE_COST;
   return {
-    cost: cost + Math.min(stay, move),
+    cost: cost + min(stay, move),
     down: same.down,
     before: stay < move ? same : other,
   };
@@ -93,10 +95,10 @@ function keyStates(level: Float32Array, clicks: readonly Click[]): boolean[] {
   let down: KeyPath = { cost: SURE / 2, down: true };
   clicks.forEach((click, i) => {
     const next = clicks[i + 1]?.at ?? level.length;
-    const last = Math.max(Math.ceil(click.at), Math.floor(next - 1));
+    const last = max(Math.ceil(click.at), Math.floor(next - 1));
     const peak = peakOf(level, Math.floor(click.at) - LOOK_BACK_FRAMES, last);
     const fallDb = dbOf(peak / peakOf(level, last - 1, last));
-    const echoDb = Math.min(
+    const echoDb = min(
       ECHO.depthDb,
       ECHO.dbPerMs * FRAME_MS * (last - click.at - 1),
     );
@@ -139,9 +141,9 @@ export function pulsesFromClicks(
     const release = states.indexOf(false, i);
     const end = release < 0 ? level.length - 1 : clicks[release].at;
     const first = Math.ceil(at);
-    const last = Math.max(first, Math.floor(end));
+    const last = max(first, Math.floor(end));
     const peak = peakOf(level, first, last);
-    const top = Math.max(first, level.indexOf(peak, first));
+    const top = max(first, level.indexOf(peak, first));
     const pulse = {
       startMs: FRAME_MS * (from + at),
       endMs: FRAME_MS * (from + end),

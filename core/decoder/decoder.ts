@@ -13,7 +13,7 @@ import { HISTORY_FRAMES } from './spectrogram';
 
 export type { Reading } from './reading';
 
-export interface DecoderOptions {
+interface DecoderOptions {
   /** In hertz, from 8000 to 48000. */
   readonly sampleRate: number;
   readonly sensitivity?: number;
@@ -33,19 +33,19 @@ export interface Decoder {
   read(): Reading;
 }
 
-/** The last seconds are read again this often: every 160 ms. */
-const FRAMES_PER_TURN = 8;
+/** The last seconds are read again this often: every 200 ms. */
+const FRAMES_PER_TURN = 10;
 const IDLE_MS = 10_000;
 const TOO_FAST_WPM = 27;
 /** For this long after its last mark, a sender holds the meter. */
 const ACTIVE_MS = 3000;
 /** The meter's pitch while there is no tone at all. */
 const RESTING_HZ = 600;
-const TURNS_PER_FAINT_CHECK = 6;
+const TURNS_PER_FAINT_CHECK = 7;
 /** A signal is faint when a lower line finds this many times as many marks. */
 const FAINT_FACTOR = 1.25;
 
-/** Which pitch, by rank, is tried how. Each turn takes the next few. */
+/** Which pitch, by rank, is tried how. Each turn takes the next one. */
 const AUDITIONS: readonly (readonly [number, Tuning['mode']])[] = [
   [0, 'narrow'],
   [1, 'narrow'],
@@ -126,7 +126,7 @@ export function createDecoder({
   function takeTurn(): void {
     const scene = sceneNow(false);
     const pitches = source.pitches();
-    following = follow(scene, following, nextRivals(pitches, active() ? 1 : 2));
+    following = follow(scene, following, nextRivals(pitches, 1));
     const { hearing } = following;
     const likeliest: Tuning = {
       hz: pitches[0] ?? hearing?.band.tuning.hz ?? RESTING_HZ,

@@ -9,14 +9,14 @@ import {
   outdoes,
   readsBetter,
   sameTone,
-  sameTuning,
   succeeds,
+  worthTrying,
 } from './rivalry';
 
 /** Expected until a sender has been heard. */
 const USUAL_DOT_MS = dotMsAt(15);
 /** Levels are averaged over at most this share of a dot, in frames. */
-const SMOOTHING = { dots: 0.7, least: 2, most: 5, stranger: 3 };
+const SMOOTHING = { dots: 0.62, least: 2, most: 5, stranger: 3 };
 /** Until this many marks are settled, a heavy bias is tried as well. */
 const YOUNG_MARKS = 12;
 const HEAVY_BIAS_MS = 24;
@@ -112,7 +112,7 @@ function challenge(
     return rival.marks.length > 0 ? { hearing: rival, notebook } : following;
   }
   if (sameTone(tuning, own.band.tuning)) {
-    if (sameTuning(tuning, own.band.tuning)) return following;
+    if (!worthTrying(tuning, own)) return following;
     const rival = hearSender(scene, tuning, notebook);
     return rival.marks.length > 0 && readsBetter(rival, own)
       ? { hearing: rival, notebook }

@@ -40,7 +40,7 @@ export function listen(band: Band, line: Float32Array, prior: Prior): Hearing {
   const fresh = marks.filter(({ startMs }) => startMs >= fromMs);
   const sounding = open && open.down > 0 && open.pulse.loud;
   const hearing = {
-    ...keepMorse(fresh, known, biasMs),
+    ...keepMorse(fresh, known, biasMs, band.tuning.mode),
     band,
     biasMs,
     quietUntilMs: sounding ? open.pulse.startMs : Infinity,

@@ -11,7 +11,7 @@ export interface Mark extends Purity {
   /** The dot length of the rhythm round it, to within about 10%. */
   readonly roughDotMs: number;
   readonly levelDb: number;
-  /** Its level over the noise's, and over the steady noise alone. */
+  /** Its level over that of the steady noise. */
   readonly snrDb: number;
   /** How far its level strays from flat, as a share, beyond the noise. */
   readonly ripple: number;
@@ -19,13 +19,23 @@ export interface Mark extends Purity {
   readonly spill: number;
 }
 
-/** By this many frames after its edge, a keyed tone is gone. */
-const SPILL_FRAMES = 2;
+/** Within this many frames a keyed tone is gone, but a struck note is not. */
+const SPILL_FRAMES = 4;
+/** Echo takes a while to build up, so a mark is judged after this share of it. */
+const SETTLING_SHARE = 0.25;
 /** In nats: a reading that needs less bias is a little likelier. */
 const BIAS_COST_PER_MS = 0.1;
 
 export function lengthOf({ startMs, endMs }: Mark): number {
   return endMs - startMs;
+}
+
+function lowestAfter({ level }: Band, frame: number): number {
+  let lowest = level[frame];
+  for (let i = frame + 1; i <= frame + SPILL_FRAMES; i++) {
+    if (level[i] < lowest) lowest = level[i];
+  }
+  return lowest;
 }
 
 function markOver(
@@ -38,8 +48,9 @@ function markOver(
     1 + (band.smoothing >> 1),
     (tail.last - head.first) >> 1,
   );
-  const first = head.first + slope;
   const last = tail.last - slope;
+  const settling = Math.floor(SETTLING_SHARE * (last - head.first));
+  const first = Math.min(last, head.first + Math.max(slope, settling));
   let total = TINY;
   let squares = 0;
   for (let i = first; i <= last; i++) {
@@ -49,7 +60,11 @@ function markOver(
   const count = last - first + 1;
   const level = total / count;
   const variance = squares / count - level ** 2 - head.noise ** 2 / 2;
-  const { standoutDb, steadiness } = purityOf(band, head.first, tail.last);
+  const { standoutDb, steadiness } = purityOf(
+    band,
+    head.first + settling,
+    tail.last - Math.sign(settling),
+  );
   return {
     startMs: head.startMs,
     endMs: tail.endMs,
@@ -57,7 +72,7 @@ function markOver(
     levelDb: dbOf(level),
     snrDb: dbOf(level / head.noise),
     ripple: Math.sqrt(Math.max(0, variance)) / level,
-    spill: (band.level[tail.last + SPILL_FRAMES] ?? 0) / level,
+    spill: lowestAfter(band, tail.last) / level,
     standoutDb,
     steadiness,
   };

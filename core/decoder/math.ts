@@ -1,8 +1,10 @@
+const { log10, max, min } = Math;
+
 /** Far below any real sound: it keeps a division or a logarithm finite. */
 export const TINY = 1e-20;
 
 export function clamp(value: number, low: number, high: number): number {
-  return Math.min(high, Math.max(low, value));
+  return min(high, max(low, value));
 }
 
 /** The median, or `fallback` when there are no values. */
@@ -14,7 +16,7 @@ export function median(values: readonly number[], fallback: number): number {
 }
 
 export function dbOf(amplitude: number): number {
-  return 20 * Math.log10(amplitude);
+  return 20 * log10(amplitude);
 }
 
 export function amplitudeOf(db: number): number {

@@ -4,11 +4,11 @@ import { dbOf } from './math';
 import { FRAME_MS, SILENCE_DB, TRACE_FRAMES, type TraceFrame } from './reading';
 
 /** The latest levels and lines as amplitudes, ready to be drawn. */
-export interface Meter {
+interface Meter {
   add(level: number, line: number): void;
   /** Shows the past as it was read, in place of how it first looked. */
   redraw(band: Band, line: Float32Array): void;
-  /** `sounding` is when a tone that is not yet a mark began. */
+  /** `soundingFromMs` is when a tone that is not yet a mark began. */
   trace(marks: readonly Mark[], soundingFromMs: number): TraceFrame[];
 }
 

@@ -2,7 +2,7 @@ import type { Band, Frames } from './band';
 import { clamp, TINY } from './math';
 import { withinRange } from './pitch';
 import { FRAME_MS } from './reading';
-import { BIN_HZ, rowOf, type Spectra } from './spectrogram';
+import { BIN_HZ, BINS, RING_MASK, rowOf, type Spectra } from './spectrogram';
 import { besideOf } from './surroundings';
 
 /** How far a tone's phase turns in a frame. */
@@ -33,8 +33,11 @@ function phasorsAt(
   const upper = -gain * part;
   const xs = new Float32Array(to - from);
   const ys = new Float32Array(to - from);
-  for (let frame = from, i = 0; frame < to; frame++, i++) {
-    const at = rowOf(frame) + bin;
+  for (
+    let i = 0, at = rowOf(from) + bin;
+    i < to - from;
+    i++, at = (at + BINS) & RING_MASK
+  ) {
     xs[i] = lower * re[at] + upper * re[at + 1];
     ys[i] = lower * im[at] + upper * im[at + 1];
   }

@@ -13,10 +13,10 @@ import { spell } from './spelling';
 export const REVISABLE_MS = 6500;
 
 const SYMBOLS_KEPT = 120;
-const MARKS_KEPT = 36;
+const MARKS_KEPT = 24;
 const WORD_END: readonly MorseSymbol[] = [' ', '/'];
 
-export interface Page {
+interface Page {
   readonly transcript: Transcript;
   readonly symbols: readonly MorseSymbol[];
 }

@@ -1,6 +1,8 @@
 import { clamp, TINY } from './math';
 import { BIN_HZ, BINS, rowOf, type Spectra } from './spectrogram';
 
+const { log, max, min } = Math;
+
 const PITCH_HZ = { min: 300, max: 3400 } as const;
 
 const FIRST_BIN = Math.floor(PITCH_HZ.min / BIN_HZ);
@@ -57,7 +59,7 @@ export function createPitchFinder({ power }: Spectra): PitchFinder {
           (power[at - SKIRT_BINS] + power[at + SKIRT_BINS]) / 2 + low;
         if (own <= STANDS_OUT * around || own < SILENT_POWER) continue;
         if (own < power[at - 1] || own < power[at + 1]) continue;
-        const gain = Math.min(MOST_GAIN, Math.log(own / around / STANDS_OUT));
+        const gain = min(MOST_GAIN, log(own / around / STANDS_OUT));
         const share = gain / (scores[bin] + gain + TINY);
         scores[bin] += gain;
         lean[bin] +=
@@ -70,7 +72,7 @@ export function createPitchFinder({ power }: Spectra): PitchFinder {
         const below = scores[bin - 1];
         const above = scores[bin + 1];
         if (scores[bin] < below || scores[bin] <= above) continue;
-        const score = scores[bin] + Math.max(below, above);
+        const score = scores[bin] + max(below, above);
         if (score >= LEAST_SCORE) peaks.push({ bin, score });
       }
       return peaks

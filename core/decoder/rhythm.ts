@@ -1,6 +1,9 @@
-import { DOTS_PER, dotMsAt } from '@/core/morse/timing';
+import { dotMsAt } from '@/core/morse/timing';
 
+import { gapCost, JUMP_COST, jumpCost, markCost } from './costs';
 import type { WeighedPulse } from './weigh';
+
+const { abs, log, max, min, round } = Math;
 
 /** The speed that is expected, and whether a known sender stands behind it. */
 export interface Expected {
@@ -20,60 +23,25 @@ const SHORTEST_DOT_MS = dotMsAt(44);
 const SPEED_STEP = 0.1;
 const SPEEDS = 25;
 
-// Costs are in nats, like the evidence that they are set against.
-const SPREAD = 0.2;
+/** In nats, for moving to a neighbouring speed. */
 const DRIFT_COST = 1.2;
-const JUMP_COST = 7;
-const MARK_COST = -0.3;
-const MISFIT_COST = 7;
-const LETTER_GAP_COST = 0.3;
-const ODD_GAP_COST = 1.8;
+/** Below zero, to offset what even a well-timed mark and its gap cost. */
+const MARK_COST = -0.5;
 /** For starting at e times the expected speed. It settles TTT against S. */
 const SURPRISE_COST = { stranger: 1.3, known: 5 };
 /** A reading that overrules more evidence than this is not tried. */
 const BEAM = 7.9;
-const MOST_SKIPPED = 6;
+const MOST_SKIPPED = 5;
 
-export function misfit(dots: number, ideal: number, spread = SPREAD): number {
-  return (Math.log(dots / ideal) / spread) ** 2 / 2;
-}
-
-/** The cost of a mark that is `dots` long. */
-export function markCost(dots: number): number {
-  const dash = misfit(
-    dots,
-    DOTS_PER.dash,
-    dots > DOTS_PER.dash ? 1.3 * SPREAD : SPREAD,
-  );
-  const endless = Math.max(0, dots - 7) * 4;
-  return Math.min(misfit(dots, 1), dash, MISFIT_COST) + endless;
-}
-
-/** The cost of a gap. Farnsworth spacing makes any long one plausible. */
-export function gapCost(dots: number): number {
-  return Math.min(
-    misfit(dots, 1),
-    misfit(dots, DOTS_PER.letterGap) + LETTER_GAP_COST,
-    misfit(dots, DOTS_PER.wordGap) + 3 * LETTER_GAP_COST,
-    dots > DOTS_PER.letterGap ? ODD_GAP_COST : MISFIT_COST,
-  );
-}
-
-/** The cost of a gap across which the speed jumps: it should end a word. */
-function jumpCost(dots: number): number {
-  const short = dots < DOTS_PER.wordGap ? misfit(dots, DOTS_PER.wordGap) : 0;
-  return JUMP_COST + Math.min(short, dots > 2.3 ? 4 : 9);
-}
-
-/** Tables of those costs, so that one logarithm serves every speed. */
+/** Tables of the costs, so that one logarithm serves every speed. */
 const CELLS_PER_SPEED = 4;
 const CELLS_PER_NEPER = CELLS_PER_SPEED / SPEED_STEP;
 const LONGEST_MS = 10_000;
 const SLOWEST_CELL = CELLS_PER_SPEED * SPEEDS;
 
 function cellOf(ms: number): number {
-  const bounded = Math.min(LONGEST_MS, Math.max(1, ms));
-  return SLOWEST_CELL + Math.round(Math.log(bounded) * CELLS_PER_NEPER);
+  const bounded = min(LONGEST_MS, max(1, ms));
+  return SLOWEST_CELL + round(log(bounded) * CELLS_PER_NEPER);
 }
 
 function tabulate(cost: (dots: number) => number): Float32Array {
@@ -99,7 +67,10 @@ function createLattice(pulseCount: number): Lattice {
   };
 }
 
-/** Tries a mark or a gap of `ms` from one pulse to another, at every speed. */
+/**
+ * Tries a mark or a gap of `ms` that leads to `pulse`, at every speed. It comes
+ * from the same speed at `origin` on, or with a `stride` of 0, from `origin`.
+ */
 function extend(
   source: Lattice,
   origin: number,
@@ -157,14 +128,10 @@ export function findStrokes(
   const starts = createLattice(pulses.length);
   const ends = createLattice(pulses.length);
   const changed = createLattice(pulses.length);
-  const expected = Math.log(dotMs / SHORTEST_DOT_MS) / SPEED_STEP;
-  const openings = Float32Array.from({ length: SPEEDS }, (_, speed) =>
-    Math.min(
-      JUMP_COST,
-      (firm ? SURPRISE_COST.known : SURPRISE_COST.stranger) *
-        SPEED_STEP *
-        Math.abs(speed - expected),
-    ),
+  const expected = log(dotMs / SHORTEST_DOT_MS) / SPEED_STEP;
+  const surprise = SPEED_STEP * SURPRISE_COST[firm ? 'known' : 'stranger'];
+  const openings = new Float32Array(SPEEDS).map((_, speed) =>
+    min(JUMP_COST, surprise * abs(speed - expected)),
   );
   let best = -1;
   pulses.forEach(({ pulse }, i) => {
@@ -172,33 +139,30 @@ export function findStrokes(
     const tryGapFrom = (j: number): void => {
       const ms = pulse.startMs - pulses[j].pulse.endMs + biasMs;
       extend(changed, j * SPEEDS, 1, starts, i, GAP_COSTS, ms, 0);
-      if (best >= j * SPEEDS && best < (j + 1) * SPEEDS)
+      if (best >= j * SPEEDS && best < (j + 1) * SPEEDS) {
         extend(changed, best, 0, starts, i, JUMP_COSTS, ms, 0);
+      }
     };
     let j = i - 1;
     for (let lost = 0; j >= 0 && i - j <= MOST_SKIPPED && lost < BEAM; j--) {
       tryGapFrom(j);
-      lost += Math.max(0, pulses[j].down);
+      lost += max(0, pulses[j].down);
     }
-    if (best >= 0 && best < (j + 1) * SPEEDS)
+    if (best >= 0 && best < (j + 1) * SPEEDS) {
       tryGapFrom(Math.floor(best / SPEEDS));
+    }
 
-    let [down, up, loud] = [0, 0, false];
+    let cost = MARK_COST;
+    let up = 0;
+    let loud = false;
     for (j = i; j >= 0 && i - j <= MOST_SKIPPED && up < BEAM; j--) {
-      down += pulses[j].down;
+      cost -= pulses[j].down;
       loud ||= pulses[j].pulse.loud;
       const ms = pulse.endMs - pulses[j].pulse.startMs - biasMs;
-      if (loud)
-        extend(
-          starts,
-          j * SPEEDS,
-          1,
-          ends,
-          i,
-          MARK_COSTS,
-          ms,
-          MARK_COST + up - down,
-        );
+      // A mark must cross the line somewhere.
+      if (loud) {
+        extend(starts, j * SPEEDS, 1, ends, i, MARK_COSTS, ms, cost + up);
+      }
       up += pulses[j].upBefore;
     }
     const cheapest = drift(ends, changed, i);

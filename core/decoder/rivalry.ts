@@ -10,11 +10,14 @@ import { WIDE_SHARE } from './wideBand';
 /** Narrow bands closer than this hear the same thing. */
 const SAME_HZ = 12;
 /** In nats. A wide band lets more in, so it must do clearly better. */
-const LEAD = { narrow: 1, clicks: 2, wide: 4, otherPitch: 6 };
+const LEAD = { narrow: 1, clicks: 1, wide: 4, backToNarrow: -3, otherPitch: 6 };
+/** In a mark that stands out this far, a fault is not just noise. */
+const CLEAR_DB = 16;
+const FAULT = { steadiness: 0.92, blur: 0.35, share: 0.25 };
 /** Another pitch must also score this many times as much. */
 const OTHER_PITCH_FACTOR = 1.15;
 /** Of two senders at once, the one that is this much louder is followed. */
-const LOUDER_DB = 6;
+const LOUDER_DB = 4;
 /** It must still be at least this share as convincing. */
 const LOUDER_SHARE = 0.7;
 /** A much weaker sender must wait this long, or it would fill every pause. */
@@ -26,11 +29,24 @@ export function sameTone(a: Tuning, b: Tuning): boolean {
   return Math.abs(a.hz - b.hz) < 1.3 * BIN_HZ + (wide ? WIDE_SHARE * a.hz : 0);
 }
 
-export function sameTuning(a: Tuning, b: Tuning): boolean {
+function sameTuning(a: Tuning, b: Tuning): boolean {
   return (
     a.mode === b.mode &&
     (a.mode === 'narrow' ? Math.abs(a.hz - b.hz) < SAME_HZ : sameTone(a, b))
   );
+}
+
+/** Whether the marks show the fault that another way of hearing them cures. */
+export function worthTrying(tuning: Tuning, { band, marks }: Hearing): boolean {
+  if (sameTuning(tuning, band.tuning)) return false;
+  if (tuning.mode === 'narrow' || marks.length === 0) return true;
+  const clear = marks.filter(({ standoutDb }) => standoutDb > CLEAR_DB);
+  const faulty = clear.filter(({ steadiness, ripple, spill }) =>
+    tuning.mode === 'wide'
+      ? steadiness < FAULT.steadiness
+      : ripple + spill > FAULT.blur,
+  );
+  return faulty.length > FAULT.share * marks.length;
 }
 
 function loudnessDb(marks: readonly Mark[]): number {
@@ -44,7 +60,7 @@ function loudnessDb(marks: readonly Mark[]): number {
 export function readsBetter(rival: Hearing, own: Hearing): boolean {
   const lead =
     own.band.tuning.mode === 'wide' && rival.band.tuning.mode === 'narrow'
-      ? -1
+      ? LEAD.backToNarrow
       : LEAD[rival.band.tuning.mode];
   return (
     orderOf(rival.marks, rival.biasMs) > orderOf(own.marks, own.biasMs) + lead

@@ -8,7 +8,7 @@ import { splashOf } from './surroundings';
 import { wideBand } from './wideBand';
 
 /** A source that is fed. It calls `onFrame` after storing each frame. */
-export interface Input<Chunk> extends Source {
+interface Input<Chunk> extends Source {
   push(chunk: Chunk, nextFrame: number, onFrame: () => void): void;
 }
 

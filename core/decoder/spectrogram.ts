@@ -13,13 +13,17 @@ export const BINS = WINDOW / 2;
 /** How much of the past is kept for reading again: 8 s. */
 export const HISTORY_FRAMES = 400;
 
+/** Spectra are kept in a ring whose size is a power of two, so a mask wraps it. */
+const RING_SIZE = 512 * BINS;
+export const RING_MASK = RING_SIZE - 1;
+
 /** A Hann window, scaled so that a full-scale sine has amplitude 1. */
 const TAPER = Float32Array.from(
   { length: WINDOW },
   (_, i) => (4 / WINDOW) * Math.sin((Math.PI * i) / WINDOW) ** 2,
 );
 
-/** The latest spectra. Bin `b` of frame `f` is at `rowOf(f) + b`. */
+/** The latest spectra. Bin `b` of frame `f` is at `rowOf(f) + b`. The same bin is `(at + BINS) & RING_MASK` a frame later. */
 export interface Spectra {
   readonly re: Float32Array;
   readonly im: Float32Array;
@@ -31,7 +35,7 @@ export function binOf(hz: number): number {
 }
 
 export function rowOf(frame: number): number {
-  return (frame % HISTORY_FRAMES) * BINS;
+  return (frame * BINS) & RING_MASK;
 }
 
 interface Spectrogram extends Spectra {
@@ -49,7 +53,7 @@ export function createSpectrogram(sampleRate: number): Spectrogram {
   const spectrum: number[] = fft.createComplexArray();
   const tapered = new Array<number>(WINDOW).fill(0);
   const pending = new Float32Array(WINDOW);
-  const re = new Float32Array(HISTORY_FRAMES * BINS);
+  const re = new Float32Array(RING_SIZE);
   const im = new Float32Array(re.length);
   const power = new Float32Array(re.length);
   let filled = WINDOW - HOP;

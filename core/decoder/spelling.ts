@@ -1,9 +1,9 @@
 import { DOTS_PER } from '@/core/morse/timing';
 import type { MorseSymbol } from '@/core/morse/transcript';
 
+import { misfit } from './costs';
 import { lengthOf, type Mark } from './marks';
 import { median } from './math';
-import { misfit } from './rhythm';
 import { changesSpeed, fistAt, type Fist } from './speed';
 
 /** About halfway, by ratio, from a gap inside a letter to one after it. */
@@ -19,7 +19,7 @@ const PAUSE_MS = 4500;
 /** In nats: words are rarer than letters, and pauses rarer still. */
 const COST = { word: 1, pause: 4, stray: 7, stretched: 1.5 };
 /** Marks share one measurement of the sender's timing in runs of this many. */
-const MARKS_PER_FIST = 6;
+const MARKS_PER_FIST = 10;
 
 /**
  * From how many dots on a gap parts words. Letter gaps are learned apart from
@@ -37,9 +37,12 @@ export function wordGapFromDots(longGaps: readonly number[]): number {
         ),
       Math.min(COST.stretched, misfit(letter, DOTS_PER.letterGap)),
     );
-  const options = [DOTS_PER.letterGap, ...longGaps].filter(
-    (gap) => gap <= WIDEST_LETTER_GAP_DOTS,
-  );
+  const options = [
+    ...new Set([
+      DOTS_PER.letterGap,
+      ...longGaps.map((gap) => Math.round(2 * gap) / 2),
+    ]),
+  ].filter((gap) => gap <= WIDEST_LETTER_GAP_DOTS);
   const costs = options.map(costOf);
   const likeliest = options[costs.indexOf(Math.min(...costs))];
   const letters = longGaps.filter(
@@ -48,7 +51,7 @@ export function wordGapFromDots(longGaps: readonly number[]): number {
   return median([...letters, likeliest], likeliest) * WORD_FROM_LETTER_GAPS;
 }
 
-export interface Spelling {
+interface Spelling {
   /** For each mark that was asked for: the gap before it, if any, and itself. */
   readonly symbols: readonly MorseSymbol[][];
   /** What the silence after the last mark has closed so far. */

@@ -1,7 +1,7 @@
 import type { Band, Frames } from './band';
 import { NOISE_GAIN, noiseFloor } from './floor';
 import { SKIRT_BINS } from './pitch';
-import { binOf, rowOf, type Spectra } from './spectrogram';
+import { binOf, BINS, RING_MASK, rowOf, type Spectra } from './spectrogram';
 
 /** A click is looked for from the tone's skirt out to this many bins. */
 const CLICK_BINS = 7;
@@ -22,12 +22,15 @@ export function besideOf(
   const beside = new Float32Array(to - from);
   // Averaging the sides would narrow the noise's spread, and lift its floor.
   const eitherSide = new Float32Array(to - from);
-  for (let frame = from, i = 0; frame < to; frame++, i++) {
-    const at = rowOf(frame) + bin;
+  for (
+    let i = 0, at = rowOf(from) + bin;
+    i < to - from;
+    i++, at = (at + BINS) & RING_MASK
+  ) {
     const lower = power[at - off];
     const upper = power[at + off];
     beside[i] = (lower + upper) / 2;
-    eitherSide[i] = frame & 1 ? lower : upper;
+    eitherSide[i] = (from + i) & 1 ? lower : upper;
   }
   return { beside, floor: noiseFloor(eitherSide), noiseGain: NOISE_GAIN };
 }

@@ -1,4 +1,5 @@
-import { likeness } from './likeness';
+import type { Tuning } from './band';
+import { blurOf, likeness } from './likeness';
 import type { Mark } from './marks';
 
 /** In nats: what a stranger must show before anything is printed. */
@@ -10,11 +11,12 @@ const SILENCE_MS = 4500;
 /** A gap of this many dots parts groups, which are kept or dropped whole. */
 const GROUP_GAP_DOTS = 5;
 /** Next to proven Morse, each mark is likelier, but a lone blip is not. */
-const BENEFIT = { mark: 2.5, group: -2 };
+const BENEFIT = { mark: 2, group: -2 };
 /** A group that is this unlike Morse is dropped from the middle of a message. */
 const INTRUDER_NATS = -4;
 /** The marks of a known sender that give the next ones their context. */
 const CONTEXT_MARKS = 10;
+const MODE_NATS = { narrow: 0, wide: -1.2, clicks: 2.4 };
 
 export interface Verdict {
   readonly marks: readonly Mark[];
@@ -25,6 +27,14 @@ export interface Verdict {
 interface Group {
   readonly marks: Mark[];
   nats: number;
+}
+
+/**
+ * A wide band cannot tell a wandering buzzer from the notes of a tune. Clicks
+ * are for marks that echo has blurred, and few other sounds end in one.
+ */
+function allowance(mode: Tuning['mode'], mark: Mark): number {
+  return mode === 'clicks' ? MODE_NATS.clicks * blurOf(mark) : MODE_NATS[mode];
 }
 
 function groupsOf(marks: readonly Mark[], nats: readonly number[]): Group[] {
@@ -67,12 +77,15 @@ export function keepMorse(
   marks: readonly Mark[],
   known: readonly Mark[],
   biasMs: number,
+  mode: Tuning['mode'] = 'narrow',
 ): Verdict {
   if (marks.length === 0) return { marks, score: 0 };
   const context = known.slice(-CONTEXT_MARKS);
   const groups = groupsOf(
     marks,
-    likeness([...context, ...marks], context.length, biasMs),
+    likeness([...context, ...marks], context.length, biasMs).map(
+      (nats, i) => nats + allowance(mode, marks[i]),
+    ),
   );
   const score = bestRun(
     groups.map(({ nats }) => nats),

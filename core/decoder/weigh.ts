@@ -2,6 +2,8 @@ import type { Band } from './band';
 import { amplitudeOf, clamp, dbOf, ramp, TINY } from './math';
 import type { Pulse } from './pulses';
 
+const { max, min, sqrt } = Math;
+
 /** A pulse with the evidence that it is part of a mark, in nats. */
 export interface WeighedPulse {
   readonly pulse: Pulse;
@@ -23,7 +25,7 @@ const PUREST_DB = 40;
 
 export function purityOf(band: Band, first: number, last: number): Purity {
   const { level, beside, turnRe, turnIm, smoothing, tuning } = band;
-  const lag = Math.min(first, smoothing >> 1);
+  const lag = min(first, smoothing >> 1);
   let own = TINY;
   let around = TINY;
   let re = 0;
@@ -37,12 +39,11 @@ export function purityOf(band: Band, first: number, last: number): Purity {
     const y = turnIm[i - lag];
     re += x;
     im += y;
-    size += Math.sqrt(x * x + y * y);
+    size += sqrt(x * x + y * y);
   }
   return {
-    standoutDb: Math.min(PUREST_DB, dbOf(own / around) / 2),
-    steadiness:
-      (tuning.mode === 'wide' ? Math.sqrt(re * re + im * im) : re) / size,
+    standoutDb: min(PUREST_DB, dbOf(own / around) / 2),
+    steadiness: (tuning.mode === 'wide' ? sqrt(re * re + im * im) : re) / size,
   };
 }
 
@@ -51,6 +52,7 @@ const FADE_DB_PER_MS = { pure: 0.022, impure: 0.003 };
 /** Echo and uneven keying make levels this uncertain, even with no noise. */
 const LEVEL_DOUBT = 0.28;
 const MOST_EVIDENCE = 8;
+const HOPELESS = -2;
 /** Half of the noise's power moves a tone's level; the rest turns its phase. */
 const NOISE_IN_PHASE = 0.4;
 /** What it costs a pulse to be no louder than the sound beside it. */
@@ -71,10 +73,10 @@ function nearbyPeaksDb(
     fadeDbPerMs *
     (pulses[i].startMs - pulses[i - 1].endMs + FADE_HEAD_START_MS);
   for (let i = 1; i < near.length; i++) {
-    near[i] = Math.max(near[i], near[i - 1] - fade(i));
+    near[i] = max(near[i], near[i - 1] - fade(i));
   }
   for (let i = near.length - 1; i > 0; i--) {
-    near[i - 1] = Math.max(near[i - 1], near[i] - fade(i));
+    near[i - 1] = max(near[i - 1], near[i] - fade(i));
   }
   return near;
 }
@@ -89,12 +91,28 @@ function toneEvidence(
 ): number {
   let total = 0;
   for (let i = first; i <= last; i++) {
-    total += Math.min(1, level[i] / reference) - 0.5;
+    total += min(1, level[i] / reference) - 0.5;
   }
   const variance =
     LEVEL_DOUBT ** 2 +
     (NOISE_IN_PHASE * smoothing * noise ** 2) / reference ** 2;
   return clamp(total / variance, -MOST_EVIDENCE, MOST_EVIDENCE);
+}
+
+/** Folds pulses that could never be marks into the gaps round them. */
+function withoutHopeless(pulses: readonly WeighedPulse[]): WeighedPulse[] {
+  const kept: WeighedPulse[] = [];
+  let up = 0;
+  for (const { pulse, down, upBefore } of pulses) {
+    up += upBefore;
+    if (down < HOPELESS) {
+      up -= down;
+    } else {
+      kept.push({ pulse, down, upBefore: up });
+      up = 0;
+    }
+  }
+  return kept;
 }
 
 /**
@@ -112,7 +130,7 @@ export function weighPulses(
       ramp(standoutDb, 0, 6) *
       ramp(steadiness, 0, 0.8) *
       ramp(last - first, -1, 2);
-    return dbOf(level * Math.max(LEAST_TRUST, trust));
+    return dbOf(level * max(LEAST_TRUST, trust));
   });
   const ifPure = nearbyPeaksDb(pulses, trustedDb, FADE_DB_PER_MS.pure);
   const ifImpure = nearbyPeaksDb(pulses, trustedDb, FADE_DB_PER_MS.impure);
@@ -121,13 +139,13 @@ export function weighPulses(
     const pure = ramp(standoutDb, 8, 14) * ramp(steadiness, 0.9, 0.98);
     return amplitudeOf(pure * ifPure[i] + (1 - pure) * ifImpure[i]);
   });
-  return pulses.map((pulse, i) => {
+  const weighed = pulses.map((pulse, i) => {
     const { first, last, noise, level } = pulse;
-    const previous = pulses[Math.max(0, i - 1)];
+    const previous = pulses[max(0, i - 1)];
     const reference = references[i];
-    const between = Math.min(
-      Math.max(level, reference),
-      Math.max(previous.level, references[Math.max(0, i - 1)]),
+    const between = min(
+      max(level, reference),
+      max(previous.level, references[max(0, i - 1)]),
     );
     const broadband = BROADBAND_COST * ramp(purities[i].standoutDb, 5, 0);
     return {
@@ -142,4 +160,5 @@ export function weighPulses(
       ),
     };
   });
+  return withoutHopeless(weighed);
 }
