@@ -29,6 +29,8 @@ export interface Band {
   readonly smoothing: number;
   /** The power just outside the band, which a pure tone leaves alone. */
   readonly beside: Float32Array;
+  /** The power of all the sound, in the band and out of it. */
+  readonly total: Float32Array;
   /** Each frame against the one before. A tone on pitch has no `turnIm`. */
   readonly turnRe: Float32Array;
   readonly turnIm: Float32Array;
@@ -57,6 +59,7 @@ export function levelBand(level: Float32Array, from: number): Band {
     noiseGain: 1,
     smoothing: 1,
     beside: nothing,
+    total: power,
     turnRe: power,
     turnIm: nothing,
   };

@@ -34,7 +34,8 @@ function soundOf(mark: Mark, alone: boolean): number {
     3 * ramp(steadiness, 0.9, 0.4) -
     1 * ramp(waver, 0.7, 4) -
     blurOf(mark) * blurNats -
-    1.5 * crowded
+    1.5 * crowded -
+    4 * ramp(mark.shareDb, -11, -22)
   );
 }
 

@@ -13,6 +13,8 @@ export interface Mark extends Purity {
   readonly levelDb: number;
   /** Its level over that of the steady noise. */
   readonly snrDb: number;
+  /** Its power against all the sound but hiss: 0 when it is alone. */
+  readonly shareDb: number;
   /** How far its level strays from flat, as a share, beyond the noise. */
   readonly ripple: number;
   /** The level that is left just after it, as a share of its own. */
@@ -23,6 +25,8 @@ export interface Mark extends Purity {
 const SPILL_FRAMES = 4;
 /** Echo takes a while to build up, so a mark is judged after this share of it. */
 const SETTLING_SHARE = 0.25;
+/** Even hiss has at most this many times its power in one frame of a band. */
+const HISS_BANDS = 120;
 /** In nats: a reading that needs less bias is a little likelier. */
 const BIAS_COST_PER_MS = 0.1;
 
@@ -52,13 +56,16 @@ function markOver(
   const settling = Math.floor(SETTLING_SHARE * (last - head.first));
   const first = Math.min(last, head.first + Math.max(slope, settling));
   let total = TINY;
-  let squares = 0;
+  let squares = TINY;
+  let all = 0;
   for (let i = first; i <= last; i++) {
     total += band.level[i];
-    squares += band.level[i] ** 2;
+    squares += band.level[i] * band.level[i];
+    all += band.total[i];
   }
   const count = last - first + 1;
   const level = total / count;
+  const hiss = HISS_BANDS * band.smoothing * head.noise ** 2;
   const variance = squares / count - level ** 2 - head.noise ** 2 / 2;
   const { standoutDb, steadiness } = purityOf(
     band,
@@ -71,6 +78,7 @@ function markOver(
     roughDotMs,
     levelDb: dbOf(level),
     snrDb: dbOf(level / head.noise),
+    shareDb: dbOf(squares / Math.max(squares, all - count * hiss)) / 2,
     ripple: Math.sqrt(Math.max(0, variance)) / level,
     spill: lowestAfter(band, tail.last) / level,
     standoutDb,

@@ -45,10 +45,7 @@ function phasorsAt(
 }
 
 /** The phase's turn into each frame, against its usual turn, `radians`. */
-function turnsOf({
-  xs,
-  ys,
-}: Phasors): Pick<Band, 'turnRe' | 'turnIm'> & {
+function turnsOf({ xs, ys }: Phasors): Pick<Band, 'turnRe' | 'turnIm'> & {
   radians: number;
   peakPower: number;
 } {
@@ -126,7 +123,7 @@ export function narrowBand(
   const off = radians - hz * RADIANS_PER_HZ;
   const offHz = Math.atan2(Math.sin(off), Math.cos(off)) / RADIANS_PER_HZ;
 
-  const { beside, floor, noiseGain } = besideOf(spectra, frames, hz, 0);
+  const { beside, total, floor, noiseGain } = besideOf(spectra, frames, hz, 0);
   const { length } = floor;
   const noisePower = noiseGain ** 2 * floor[length >> 1] * floor[length - 1];
   const wanted = (WANTED_SNR * noisePower) / peakPower;
@@ -141,6 +138,7 @@ export function narrowBand(
     noiseGain,
     smoothing,
     beside,
+    total,
     turnRe,
     turnIm,
   };

@@ -17,6 +17,11 @@ export const HISTORY_FRAMES = 400;
 const RING_SIZE = 512 * BINS;
 export const RING_MASK = RING_SIZE - 1;
 
+/** The bins under 250 Hz. */
+const RUMBLE_BINS = 8;
+/** The power in all the bins of a tone, over that of the tone. */
+export const HANN_SPREAD = 1.5;
+
 /** A Hann window, scaled so that a full-scale sine has amplitude 1. */
 const TAPER = Float32Array.from(
   { length: WINDOW },
@@ -28,6 +33,8 @@ export interface Spectra {
   readonly re: Float32Array;
   readonly im: Float32Array;
   readonly power: Float32Array;
+  /** Each frame's power in all, leaving out rumble. It is at `rowOf(f) / BINS`. */
+  readonly totals: Float32Array;
 }
 
 export function binOf(hz: number): number {
@@ -56,24 +63,29 @@ export function createSpectrogram(sampleRate: number): Spectrogram {
   const re = new Float32Array(RING_SIZE);
   const im = new Float32Array(re.length);
   const power = new Float32Array(re.length);
+  const totals = new Float32Array(RING_SIZE / BINS);
   let filled = WINDOW - HOP;
 
   function transform(row: number): void {
     for (let i = 0; i < WINDOW; i++) tapered[i] = pending[i] * TAPER[i];
     fft.realTransform(spectrum, tapered);
+    let total = 0;
     for (let at = row, i = 0; i < WINDOW; at++, i += 2) {
       const x = spectrum[i];
       const y = spectrum[i + 1];
       re[at] = x;
       im[at] = y;
-      power[at] = x * x + y * y;
+      const own = (power[at] = x * x + y * y);
+      if (i >= 2 * RUMBLE_BINS) total += own;
     }
+    totals[row / BINS] = total / HANN_SPREAD;
   }
 
   return {
     re,
     im,
     power,
+    totals,
     push(samples, nextFrame, onFrame) {
       let frame = nextFrame;
       let rest = resample(samples);

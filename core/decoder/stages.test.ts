@@ -37,6 +37,7 @@ function marksOf(spans: Span[], biasMs = 0): Mark[] {
   const sound = {
     levelDb: -20,
     snrDb: 40,
+    shareDb: 0,
     standoutDb: 35,
     steadiness: 1,
     ripple: 0,

@@ -12,14 +12,15 @@ const CLICK_BINS = 7;
  * noise for seconds.
  */
 export function besideOf(
-  { power }: Spectra,
+  { power, totals }: Spectra,
   { from, to }: Frames,
   hz: number,
   reach: number,
-): Pick<Band, 'beside' | 'floor' | 'noiseGain'> {
+): Pick<Band, 'beside' | 'total' | 'floor' | 'noiseGain'> {
   const bin = binOf(hz);
   const off = reach + SKIRT_BINS;
   const beside = new Float32Array(to - from);
+  const total = new Float32Array(to - from);
   // Averaging the sides would narrow the noise's spread, and lift its floor.
   const eitherSide = new Float32Array(to - from);
   for (
@@ -30,9 +31,15 @@ export function besideOf(
     const lower = power[at - off];
     const upper = power[at + off];
     beside[i] = (lower + upper) / 2;
+    total[i] = totals[(at - bin) / BINS];
     eitherSide[i] = (from + i) & 1 ? lower : upper;
   }
-  return { beside, floor: noiseFloor(eitherSide), noiseGain: NOISE_GAIN };
+  return {
+    beside,
+    total,
+    floor: noiseFloor(eitherSide),
+    noiseGain: NOISE_GAIN,
+  };
 }
 
 /** The power that each edge of a tone throws to both sides of its pitch. */

@@ -1,13 +1,11 @@
 import type { Band, Frames } from './band';
 import { TINY } from './math';
 import { withinRange } from './pitch';
-import { BIN_HZ, binOf, rowOf, type Spectra } from './spectrogram';
+import { BIN_HZ, binOf, HANN_SPREAD, rowOf, type Spectra } from './spectrogram';
 import { besideOf } from './surroundings';
 
 /** A wide band reaches this share of its pitch to either side. */
 export const WIDE_SHARE = 0.025;
-/** The power in three bins round a tone, over that of the tone. */
-const HANN_SPREAD = 1.5;
 
 /** A band that takes, in each frame, the strongest bin near the pitch. */
 export function wideBand(spectra: Spectra, frames: Frames, hz: number): Band {
