@@ -4,7 +4,7 @@ import { openRepository } from '@/services/storage';
 import type { OpenFault } from '@/services/storage/repository';
 import { loadSaved } from '@/store/saved';
 
-export type StartUpState = 'opening' | 'ready' | OpenFault;
+type StartUpState = 'opening' | 'ready' | OpenFault;
 
 async function open(): Promise<StartUpState> {
   const opened = await openRepository();
