@@ -26,6 +26,8 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
       setupFiles: ['<rootDir>/test/seed.ts'],
+      // Jest's sandbox makes each look-up of a global slow.
+      sandboxInjectedGlobals: ['Math'],
     },
     phone('ios'),
     phone('android'),

@@ -8,6 +8,7 @@ import { KnownCharacters } from '@/components/learn/KnownCharacters';
 import { LevelCard } from '@/components/learn/LevelCard';
 import { RecentLessons } from '@/components/learn/RecentLessons';
 import { Totals } from '@/components/learn/Totals';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { startLesson } from '@/hooks/useLesson';
 import { usePlayer } from '@/hooks/usePlayer';
 import { useToday } from '@/hooks/useToday';
@@ -21,6 +22,8 @@ export function LearnScreen(): ReactElement {
   const { progress, stats, sessions } = useSaved((saved) => saved.course);
   const { playChar } = usePlayer();
   const today = useToday();
+  // The lists grow with use, so they are drawn after the first frame.
+  const lists = useAfterFirstFrame();
   const start = (): void => {
     startLesson(progress.level);
     navigation.navigate('Lesson');
@@ -30,10 +33,18 @@ export function LearnScreen(): ReactElement {
       <LevelCard level={progress.level} />
       <Totals progress={progress} today={today} />
       <Button icon="play" label={t('start')} onPress={start} />
-      <SectionTitle title={t('known')} />
-      <KnownCharacters level={progress.level} stats={stats} onHear={playChar} />
-      <SectionTitle title={t('recent')} />
-      <RecentLessons sessions={sessions} />
+      {lists && (
+        <>
+          <SectionTitle title={t('known')} />
+          <KnownCharacters
+            level={progress.level}
+            stats={stats}
+            onHear={playChar}
+          />
+          <SectionTitle title={t('recent')} />
+          <RecentLessons sessions={sessions} />
+        </>
+      )}
     </Page>
   );
 }

@@ -20,6 +20,7 @@ import { MessageRow } from '@/components/playback/MessageRow';
 import type { SavedMessage } from '@/core/records/message';
 import { SETTING_RANGES } from '@/core/records/settings';
 import { saveText } from '@/hooks/textActions';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { usePlayback } from '@/hooks/usePlayback';
 import { loadDraft, typeDraft, useDraft } from '@/store/draft';
 import {
@@ -109,6 +110,7 @@ export function PlaybackScreen(): ReactElement {
   const navigation = useStack();
   const { t } = useTranslation(['playback', 'common']);
   const messages = useSaved((saved) => saved.messages);
+  const painted = useAfterFirstFrame();
   const list = useRef<FlatList<SavedMessage>>(null);
   const load = useCallback((text: string) => {
     loadDraft(text);
@@ -130,6 +132,7 @@ export function PlaybackScreen(): ReactElement {
         <FlatList
           ref={list}
           data={messages}
+          extraData={painted}
           initialNumToRender={1}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
@@ -148,7 +151,12 @@ export function PlaybackScreen(): ReactElement {
             )
           }
           renderItem={({ item }) => (
-            <MessageRow message={item} onLoad={load} onDelete={deleteMessage} />
+            <MessageRow
+              message={item}
+              swipes={painted}
+              onLoad={load}
+              onDelete={deleteMessage}
+            />
           )}
           onEndReached={loadOlderMessages}
         />

@@ -11,6 +11,7 @@ import { SettingCard } from '@/components/common/SettingCard';
 import { SliderCard } from '@/components/common/SliderCard';
 import { SwitchCard } from '@/components/common/SwitchCard';
 import { ToneStyleCard } from '@/components/common/ToneStyleCard';
+import { percentText } from '@/components/common/wording';
 import { TIER_WPM, TIERS } from '@/core/keying/tiers';
 import { SETTING_RANGES, type Settings } from '@/core/records/settings';
 import { usePlayer } from '@/hooks/usePlayer';
@@ -46,6 +47,7 @@ function ResetProgress(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const { t: common } = useTranslation();
   const settings = useSaved((saved) => saved.settings);
   const { playChar } = usePlayer();
   const changeAndPreview = (change: Partial<Settings>): void => {
@@ -73,7 +75,7 @@ export function SettingsScreen(): ReactElement {
         title={t('volume')}
         range={SETTING_RANGES.volume}
         value={settings.volume}
-        format={(share) => t('common:percent', { share })}
+        format={(share) => percentText(common, share)}
         onCommit={(volume) => changeAndPreview({ volume })}
       />
 

@@ -4,7 +4,7 @@ import { paceAt, textSpans } from '@/core/morse/timing';
 import { glyphsOf, playableText, type Glyph } from '@/core/morse/typedText';
 import { MESSAGE_LIMIT, messageLength } from '@/core/records/message';
 import { useDraft } from '@/store/draft';
-import { loadNewestMessages, useSaved } from '@/store/saved';
+import { useSaved } from '@/store/saved';
 
 import { usePlayer } from './usePlayer';
 import { useStayAwake } from './useStayAwake';
@@ -36,7 +36,6 @@ export function usePlayback(): Playback {
   // A new speed or sound is heard at once, from the start of the message.
   const restart = useEffectEvent(() => player.playing && play());
   useEffect(() => void restart(), [playbackWpm, farnsworth, toneStyle]);
-  useEffect(() => void loadNewestMessages(), []);
   useStayAwake(player.playing);
 
   const { playing, stop } = player;

@@ -7,7 +7,6 @@ import {
   addMessage,
   changeSettings,
   deleteMessage,
-  loadNewestMessages,
   loadOlderMessages,
   loadSaved,
   resetCourse,
@@ -23,7 +22,7 @@ beforeEach(async () => {
   await repository.saveLesson(finishLesson());
   for (let i = 0; i < 30; i++) await repository.addMessage(message(`${i}`));
   await loadSaved(repository);
-  await loadNewestMessages();
+  await new Promise(setImmediate);
   hideNotice();
 });
 

@@ -12,7 +12,7 @@ import { showNotice } from './notice';
 interface Saved {
   readonly settings: Settings;
   readonly course: Course;
-  /** The newest pages only. Null until they are first asked for. */
+  /** The newest pages only. Null until they have been read. */
   readonly messages: readonly SavedMessage[] | null;
 }
 
@@ -25,16 +25,18 @@ export const useSaved = create<Saved>(() => ({
 }));
 
 let repository: Repository;
-let messagesWanted = 0;
+let messagesWanted = MESSAGES_PER_PAGE;
 /** The settings to fall back to if a write fails. */
 let storedSettings = INITIAL_SETTINGS;
 
 export async function loadSaved(opened: Repository): Promise<void> {
   repository = opened;
-  messagesWanted = 0;
+  messagesWanted = MESSAGES_PER_PAGE;
   storedSettings = await repository.settings();
   const course = await repository.course();
   useSaved.setState({ settings: storedSettings, course, messages: null });
+  // The first screen does not wait for these.
+  void readMessages();
 }
 
 async function written(write: Promise<void>): Promise<boolean> {
@@ -78,11 +80,6 @@ async function readMessages(): Promise<void> {
   }
 }
 
-export function loadNewestMessages(): Promise<void> {
-  messagesWanted = MESSAGES_PER_PAGE;
-  return readMessages();
-}
-
 export async function loadOlderMessages(): Promise<void> {
   if (useSaved.getState().messages?.length !== messagesWanted) return;
   messagesWanted += MESSAGES_PER_PAGE;
@@ -91,7 +88,7 @@ export async function loadOlderMessages(): Promise<void> {
 
 async function writeMessages(write: Promise<void>): Promise<boolean> {
   const done = await written(write);
-  if (done && messagesWanted > 0) await readMessages();
+  if (done) await readMessages();
   return done;
 }
 

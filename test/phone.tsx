@@ -41,6 +41,7 @@ export async function launch({
   openRepository.mockResolvedValue({ repository });
   render(<Root />);
   await wait();
+  await wait(50);
   return repository;
 }
 

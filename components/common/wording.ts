@@ -9,7 +9,19 @@ export function spokenPattern(t: TFunction, char: string): string {
     .join(' ');
 }
 
+export function percentText(t: TFunction, share: number): string {
+  return t('percent', { percent: Math.round(100 * share) });
+}
+
+/** Kept, because making one takes milliseconds and i18next makes one a date. */
+let dateFormat: Intl.DateTimeFormat | undefined;
+
 export function whenText(t: TFunction, storedDate: string): string {
   const date = new Date(storedDate);
-  return Number.isNaN(date.getTime()) ? t('unknownDate') : t('when', { date });
+  if (Number.isNaN(date.getTime())) return t('unknownDate');
+  dateFormat ??= new Intl.DateTimeFormat(undefined, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
+  return dateFormat.format(date);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,11 @@ interface Props {
 }
 
 /** The level's characters, tinted by how well each is known. */
-export function KnownCharacters({ level, stats, onHear }: Props): ReactElement {
+export const KnownCharacters = memo(function KnownCharacters({
+  level,
+  stats,
+  onHear,
+}: Props): ReactElement {
   const { t } = useTranslation('learn');
   return (
     <>
@@ -75,7 +79,7 @@ export function KnownCharacters({ level, stats, onHear }: Props): ReactElement {
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

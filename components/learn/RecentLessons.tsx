@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { stretch } from '@/components/common/Row';
-import { whenText } from '@/components/common/wording';
+import { percentText, whenText } from '@/components/common/wording';
 import { passes } from '@/core/course/scoring';
 import type { LessonSession } from '@/core/records/progress';
 import { colour, space } from '@/theme';
@@ -34,7 +34,7 @@ function SessionRow({
       </View>
       <View style={styles.score}>
         <Label kind="heading" tint={tint} tight>
-          {t('percent', { share: session.accuracy })}
+          {percentText(t, session.accuracy)}
         </Label>
         <Label kind="detail" tint={colour.second} tight>
           {t('xp', { xp: session.xp })}
@@ -44,7 +44,7 @@ function SessionRow({
   );
 }
 
-export function RecentLessons({
+export const RecentLessons = memo(function RecentLessons({
   sessions,
 }: {
   readonly sessions: readonly LessonSession[];
@@ -70,7 +70,7 @@ export function RecentLessons({
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

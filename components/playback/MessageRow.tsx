@@ -15,6 +15,8 @@ import { colour, radius, space } from '@/theme';
 
 interface Props {
   readonly message: SavedMessage;
+  /** Off for a screen's first frame, which the gesture code would hold up. */
+  readonly swipes: boolean;
   readonly onLoad: (text: string) => void;
   /** Resolves to whether the message is gone. */
   readonly onDelete: (id: string) => Promise<boolean>;
@@ -30,6 +32,7 @@ function deleteWell(): ReactElement {
 
 export const MessageRow = memo(function MessageRow({
   message,
+  swipes,
   onLoad,
   onDelete,
 }: Props): ReactElement {
@@ -41,6 +44,28 @@ export const MessageRow = memo(function MessageRow({
   const remove = async (): Promise<void> => {
     if (!(await onDelete(message.id))) row.current?.close();
   };
+  const card = (
+    <Card testID="message" style={styles.card}>
+      <Tappable
+        style={styles.load}
+        onPress={() => swiping.current || onLoad(message.text)}
+      >
+        <Label kind="counter" numberOfLines={2}>
+          {message.text}
+        </Label>
+        <Label kind="detail" tint={colour.quiet}>
+          {`${t(`sources.${message.source}`)} · ${whenText(common, message.createdAt)}`}
+        </Label>
+      </Tappable>
+      <Tappable
+        aria-label={t('delete')}
+        onPress={() => swiping.current || remove()}
+      >
+        <Icon name="trash-outline" tint={colour.second} />
+      </Tappable>
+    </Card>
+  );
+  if (!swipes) return card;
   return (
     <Swipeable
       ref={row}
@@ -52,25 +77,7 @@ export const MessageRow = memo(function MessageRow({
       onSwipeableClose={() => (swiping.current = false)}
       onSwipeableOpen={remove}
     >
-      <Card testID="message" style={styles.card}>
-        <Tappable
-          style={styles.load}
-          onPress={() => swiping.current || onLoad(message.text)}
-        >
-          <Label kind="counter" numberOfLines={2}>
-            {message.text}
-          </Label>
-          <Label kind="detail" tint={colour.quiet}>
-            {`${t(`sources.${message.source}`)} · ${whenText(common, message.createdAt)}`}
-          </Label>
-        </Tappable>
-        <Tappable
-          aria-label={t('delete')}
-          onPress={() => swiping.current || remove()}
-        >
-          <Icon name="trash-outline" tint={colour.second} />
-        </Tappable>
-      </Card>
+      {card}
     </Swipeable>
   );
 });

@@ -5,6 +5,7 @@ import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { Label } from '@/components/common/Label';
 import { useCompact } from '@/components/common/useCompact';
+import { percentText } from '@/components/common/wording';
 import { passes, type Score } from '@/core/course/scoring';
 import { colour } from '@/theme';
 
@@ -20,7 +21,8 @@ const RING = {
 const AROUND = 2 * Math.PI * RING.r;
 
 export function ScoreRing({ score }: { readonly score: Score }): ReactElement {
-  const { t } = useTranslation(['result', 'common']);
+  const { t } = useTranslation('result');
+  const { t: common } = useTranslation();
   const compact = useCompact();
   const across = compact ? 156 : BOX;
   const { accuracy, correct, prompts } = score;
@@ -52,7 +54,7 @@ export function ScoreRing({ score }: { readonly score: Score }): ReactElement {
         )}
       </Svg>
       <Label kind={compact ? 'display' : 'score'} tint={tint}>
-        {t('common:percent', { share: accuracy })}
+        {percentText(common, accuracy)}
       </Label>
       <Label kind="detail" tint={colour.second} tight>
         {t('correct', { correct, prompts })}

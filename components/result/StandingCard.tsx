@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { CharTile } from '@/components/common/CharTile';
 import { Label } from '@/components/common/Label';
 import { stretch } from '@/components/common/Row';
+import { percentText } from '@/components/common/wording';
 import { newestAt } from '@/core/course/koch';
 import type { Outcome } from '@/core/course/outcome';
 import { PASS_ACCURACY } from '@/core/course/scoring';
@@ -19,6 +20,7 @@ interface Props {
 /** What the lesson did for the course. */
 export function StandingCard({ outcome, onHear }: Props): ReactElement {
   const { t } = useTranslation('result');
+  const { t: common } = useTranslation();
   const { standing, progress } = outcome;
   const char = newestAt(progress.level);
   const tint = standing === 'failed' ? undefined : colour.earned;
@@ -32,7 +34,7 @@ export function StandingCard({ outcome, onHear }: Props): ReactElement {
           {t(`standings.${standing}.body`, {
             level: progress.level,
             char,
-            pass: PASS_ACCURACY,
+            pass: percentText(common, PASS_ACCURACY),
           })}
         </Label>
       </View>

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 const now = (): number => performance.timeOrigin + performance.now();
 
-export interface Finger {
+interface Finger {
   readonly x: number;
   readonly y: number;
   touch(

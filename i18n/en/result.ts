@@ -18,7 +18,7 @@ export const result = {
     },
     failed: {
       title: 'Keep practising',
-      body: 'A lesson is passed at {{pass, number(style: percent)}}.',
+      body: 'A lesson is passed at {{pass}}.',
     },
   },
   missedTitle: 'Missed: tap to hear',
