@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, height: 128 },
   shortText: {
     flexGrow: 1,
-    height: 68,
+    height: 76,
     paddingVertical: space.sm,
     gap: space.xs,
   },

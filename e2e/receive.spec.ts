@@ -112,6 +112,9 @@ test('sensitivity moves the line while listening, and is kept', async ({
   const before = await lineY();
   for (let step = 0; step < 4; step++) await slider.press('ArrowLeft');
   await expect.poll(lineY).toBeLessThan(before - 5);
+  // Writes keep their order, so this one shows that the setting is stored.
+  await button(page, 'Save message').tap();
+  await expect(page.getByTestId('notice')).toContainText('Saved');
   await openApp(page, 'receive');
   await expect(slider).toHaveAttribute('aria-valuetext', '1');
 });

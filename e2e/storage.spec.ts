@@ -73,10 +73,12 @@ test('reloading during a save, 50 times, never leaves half a lesson', async ({
   page,
 }) => {
   test.setTimeout(600_000);
-  await openApp(page, 'key');
-  await page.getByRole('switch', { name: 'Dot and Dash buttons' }).tap();
-  await page.getByRole('switch', { name: 'Key sound' }).tap();
-  await page.waitForTimeout(500);
+  await openApp(page);
+  // The defaults, but with silent Dot and Dash buttons.
+  await editDatabase(
+    page,
+    "INSERT INTO Settings VALUES (1, 'sine', 600, 'standard', 15, 0, 1, 0.8, 5, 0, 1)",
+  );
   await openApp(page);
   for (let round = 0; round < 50; round++) {
     await Promise.all([

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 const palette = {
   ink: '#0D0D0D',
@@ -97,6 +97,5 @@ export const type = {
 } as const satisfies Record<string, TextStyle>;
 
 /** For SVG text, which does not inherit the system font in a browser. */
-export const SVG_FONT = Platform.select({
-  web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-});
+export const WEB_FONT =
+  '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { colour } from '@/theme';
 
 import { Label } from './Label';
+import { useCompact } from './useCompact';
 
 interface Props {
   readonly text: string;
@@ -17,6 +18,7 @@ export const DecodedText = memo(function DecodedText({
   placeholder,
   testID,
 }: Props): ReactElement {
+  const compact = useCompact();
   const scroller = useRef<ScrollView>(null);
   return (
     <ScrollView
@@ -36,7 +38,7 @@ export const DecodedText = memo(function DecodedText({
       )}
       <Label
         testID={testID}
-        kind="title"
+        kind={compact ? 'heading' : 'title'}
         selectable
         style={text === '' ? styles.empty : styles.text}
       >

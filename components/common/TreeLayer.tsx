@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { parentOf, type TreeNode } from '@/core/morse/tree';
-import { colour, SVG_FONT } from '@/theme';
+import { colour, WEB_FONT } from '@/theme';
 
 import type { TreeLayout } from './treeLayout';
 
@@ -57,7 +57,7 @@ export const TreeLayer = memo(function TreeLayer({
               x={x}
               y={y + fontSize * 0.36}
               fontSize={fontSize}
-              fontFamily={SVG_FONT}
+              fontFamily={Platform.select({ web: WEB_FONT })}
               fontWeight="700"
               textAnchor="middle"
               fill={filled ? colour.page : (lit ?? colour.text)}
