@@ -54,12 +54,15 @@ test('5 at Fast is 5 while the thread stalls', async ({ page }) => {
   const finger = await openKey(page);
   await button(page, /Keying speed: Standard/).tap();
   await expect(button(page, /Keying speed: Fast/)).toBeVisible();
-  await page.evaluate(
-    'window.stall = setInterval(() => { for (const end = performance.now() + 170; performance.now() < end; ); }, 180)',
-  );
-  await finger.pattern('.....', 60);
-  await page.evaluate('clearInterval(stall)');
-  await expect(keyedText(page)).toHaveText('5');
+  for (const [index, stallMs] of [170, 250, 400].entries()) {
+    await page.evaluate(`window.stall = setInterval(() => {
+      for (const end = performance.now() + ${stallMs}; performance.now() < end; );
+    }, ${stallMs + 10})`);
+    await finger.pattern('.....', 60);
+    await page.evaluate('clearInterval(stall)');
+    await page.waitForTimeout(500);
+    await expect(keyedText(page)).toHaveText('5 '.repeat(index + 1));
+  }
   await expect(page.getByTestId('keyed-wpm')).toHaveText('20 WPM');
 });
 

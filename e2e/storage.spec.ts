@@ -37,7 +37,7 @@ test('a second browser tab says so, and takes over once the first is closed', as
   await expect(button(second, 'Start lesson')).toBeVisible();
 });
 
-/** Clicks through a lesson on the Dot button, and reloads at a message to SQLite. */
+/** Clicks through a lesson on the Dot button, and reloads at a message to SQLite, the commit at the latest. */
 function finishAndReloadAt(message) {
   const named = (name) =>
     [...document.querySelectorAll('[role=button]')].findLast((element) =>
@@ -60,10 +60,13 @@ function finishAndReloadAt(message) {
     }
     const post = Worker.prototype.postMessage;
     let count = 0;
+    let leaving = false;
     Worker.prototype.postMessage = function (...data) {
       // Later messages are dropped, as they are when the page goes.
-      if (count <= message) post.apply(this, data);
-      if (count++ === message) location.reload();
+      if (leaving) return;
+      post.apply(this, data);
+      leaving = count++ === message || JSON.stringify(data).includes('COMMIT');
+      if (leaving) location.reload();
     };
     await click('Next');
   })();
@@ -83,7 +86,7 @@ test('reloading during a save, 50 times, never leaves half a lesson', async ({
   for (let round = 0; round < 50; round++) {
     await Promise.all([
       page.waitForEvent('load', { timeout: 60_000 }),
-      page.evaluate(finishAndReloadAt, Math.floor(round * 0.6)),
+      page.evaluate(finishAndReloadAt, Math.floor(round * 0.8)),
     ]);
     await expect(button(page, 'Start lesson')).toBeVisible();
     const saved = (await page.getByTestId('session').count()) > 0;

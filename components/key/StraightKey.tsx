@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -15,6 +15,15 @@ import { DASH_FROM_DOTS, DOTS_PER } from '@/core/morse/timing';
 import { colour, DISABLED_OPACITY, glow, radius, size, space } from '@/theme';
 
 const DOT = 22;
+
+const IN_A_BROWSER: object = {
+  onContextMenu: (event: Event) => event.preventDefault(),
+  // Else each tap is followed by mouse events, which on a busy thread arrive
+  // among the next touches and would key again.
+  onPointerDown(event: PointerEvent): void {
+    if (event.pointerType === 'touch') event.preventDefault();
+  },
+};
 
 /** A dot that fills its dash-shaped outline at the moment it becomes one. */
 function HeldMark({
@@ -63,11 +72,6 @@ export function StraightKey({
   children,
 }: KeyProps): ReactElement {
   const { t } = useTranslation('key');
-  const release = (event: GestureResponderEvent): void => {
-    controls.up(event.nativeEvent.timestamp);
-    // Else a browser follows a tap with mouse events, which would key again.
-    if (event.cancelable) event.preventDefault();
-  };
   return (
     <View
       testID="key"
@@ -83,9 +87,9 @@ export function StraightKey({
         // On Android this keeps native parents from taking the touch.
         return true;
       }}
-      onResponderRelease={release}
+      onResponderRelease={(event) => controls.up(event.nativeEvent.timestamp)}
       onResponderTerminate={controls.cancel}
-      {...{ onContextMenu: (event: Event) => event.preventDefault() }}
+      {...IN_A_BROWSER}
     >
       <View style={styles.face}>
         {children}
