@@ -88,7 +88,7 @@ test('reloading during a save, 50 times, never leaves half a lesson', async ({
       page.waitForEvent('load', { timeout: 60_000 }),
       page.evaluate(finishAndReloadAt, Math.floor(round * 0.8)),
     ]);
-    await expect(button(page, 'Start lesson')).toBeVisible();
+    await expect(page.getByText('Recent lessons')).toBeVisible();
     const saved = (await page.getByTestId('session').count()) > 0;
     await expect(
       page.getByRole('group', { name: `Day streak: ${saved ? 1 : 0}` }),
