@@ -1,30 +1,22 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
+import * as v from 'valibot';
 
-import { oneOf, type Unchecked } from './range';
+import { choice, text } from './fields';
 
 export const MESSAGE_LIMIT = 500;
 
-const SOURCES = ['keyed', 'typed', 'received'] as const;
+export const SavedMessageSchema = v.object({
+  id: text,
+  text,
+  source: choice(['keyed', 'typed', 'received'], 'typed'),
+  createdAt: text,
+});
 
-export type MessageSource = (typeof SOURCES)[number];
+export type SavedMessage = Readonly<v.InferOutput<typeof SavedMessageSchema>>;
 
-export interface SavedMessage {
-  readonly id: string;
-  readonly text: string;
-  readonly source: MessageSource;
-  readonly createdAt: string;
-}
+export type MessageSource = SavedMessage['source'];
 
 /** Counts characters as a person sees them, so an emoji is one. */
-export function messageLength(text: string): number {
-  return countGraphemes(text);
-}
-
-export function checkedMessage(stored: Unchecked<SavedMessage>): SavedMessage {
-  return {
-    id: String(stored.id),
-    text: String(stored.text),
-    source: oneOf(SOURCES, stored.source, 'typed'),
-    createdAt: String(stored.createdAt),
-  };
+export function messageLength(typed: string): number {
+  return countGraphemes(typed);
 }

@@ -1,8 +1,10 @@
+import * as v from 'valibot';
+
 import { isLocalDate, type LocalDate } from '@/core/course/calendar';
 import { LAST_LEVEL } from '@/core/course/koch';
-import { isCharacter } from '@/core/morse/table';
+import { isToken } from '@/core/morse/table';
 
-import { COUNT, within, type Range, type Unchecked } from './range';
+import { count, orNull, ranged, text } from './fields';
 
 export interface Progress {
   readonly level: number;
@@ -34,48 +36,41 @@ export interface CharStat {
   readonly lastSeen: string;
 }
 
-const LEVEL: Range = { min: 1, max: LAST_LEVEL, step: 1, initial: 1 };
-const SHARE: Range = { min: 0, max: 1, step: 0.01, initial: 0 };
+const level = ranged({ min: 1, max: LAST_LEVEL, step: 1, initial: 1 });
 
-export function checkedProgress(stored: Unchecked<Progress>): Progress {
-  const { lastActiveDate } = stored;
-  return {
-    level: within(LEVEL, stored.level),
-    totalXp: within(COUNT, stored.totalXp),
-    streak: within(COUNT, stored.streak),
-    bestStreak: within(COUNT, stored.bestStreak),
-    lastActiveDate: isLocalDate(lastActiveDate) ? lastActiveDate : null,
-    xpToday: within(COUNT, stored.xpToday),
-  };
-}
+export const ProgressSchema = v.object({
+  level,
+  totalXp: count,
+  streak: count,
+  bestStreak: count,
+  lastActiveDate: orNull(v.custom<LocalDate>(isLocalDate)),
+  xpToday: count,
+});
 
-export const NO_PROGRESS: Progress = checkedProgress({});
+export const NO_PROGRESS: Progress = v.parse(ProgressSchema, {});
 
-export function checkedSession(
-  stored: Unchecked<LessonSession>,
-): LessonSession {
-  return {
-    id: String(stored.id),
-    startedAt: String(stored.startedAt),
-    level: within(LEVEL, stored.level),
-    prompts: within(COUNT, stored.prompts),
-    correct: within(COUNT, stored.correct),
-    accuracy: within(SHARE, stored.accuracy),
-    xp: within(COUNT, stored.xp),
-    errors: Object.fromEntries(
-      Object.entries(stored.errors ?? {})
-        .filter(([char]) => isCharacter(char))
-        .map(([char, count]) => [char, within(COUNT, count)]),
+export const SessionSchema = v.object({
+  id: text,
+  startedAt: text,
+  level,
+  prompts: count,
+  correct: count,
+  accuracy: ranged({ min: 0, max: 1, step: 0.01, initial: 0 }),
+  xp: count,
+  errors: v.pipe(
+    v.record(v.string(), count),
+    v.transform((errors) =>
+      Object.fromEntries(
+        Object.entries(errors).filter(([char]) => isToken(char)),
+      ),
     ),
-  };
-}
+  ),
+});
 
-export function checkedStat(stored: Unchecked<CharStat>): CharStat {
-  const attempts = within(COUNT, stored.attempts);
-  return {
-    char: String(stored.char),
-    attempts,
-    correct: within({ ...COUNT, max: attempts }, stored.correct),
-    lastSeen: String(stored.lastSeen),
-  };
-}
+export const CharStatSchema = v.pipe(
+  v.object({ char: text, attempts: count, correct: count, lastSeen: text }),
+  v.transform((stat) => ({
+    ...stat,
+    correct: Math.min(stat.correct, stat.attempts),
+  })),
+);

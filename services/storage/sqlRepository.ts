@@ -1,10 +1,12 @@
-import { checkedMessage } from '@/core/records/message';
+import * as v from 'valibot';
+
+import { SavedMessageSchema } from '@/core/records/message';
 import {
-  checkedProgress,
-  checkedSession,
-  checkedStat,
+  CharStatSchema,
+  ProgressSchema,
+  SessionSchema,
 } from '@/core/records/progress';
-import { checkedSettings } from '@/core/records/settings';
+import { SettingsSchema } from '@/core/records/settings';
 import { createSerialQueue } from '@/services/serialQueue';
 
 import type { Database, Row, SqlValue } from './database';
@@ -40,10 +42,10 @@ export function createSqlRepository(database: Database): Repository {
       select(RECENT_SESSIONS_SQL),
     ]);
     return {
-      progress: checkedProgress(progress),
-      stats: stats.map(checkedStat),
+      progress: v.parse(ProgressSchema, progress),
+      stats: v.parse(v.array(CharStatSchema), stats),
       sessions: sessions.map((row) =>
-        checkedSession({
+        v.parse(SessionSchema, {
           ...row,
           errors: JSON.parse(String(row.errorsJson)),
         }),
@@ -67,11 +69,11 @@ export function createSqlRepository(database: Database): Repository {
     settings: () =>
       queued(async () => {
         const [row = {}] = await select('SELECT * FROM Settings');
-        return checkedSettings(row);
+        return v.parse(SettingsSchema, row);
       }),
 
     saveSettings: (settings) =>
-      queued(() => put('Settings', [{ id: 1, ...checkedSettings(settings) }])),
+      queued(() => put('Settings', [{ id: 1, ...settings }])),
 
     course: () => queued(readCourse),
 
@@ -93,7 +95,7 @@ export function createSqlRepository(database: Database): Repository {
     messages: (count) =>
       queued(async () => {
         const sql = 'SELECT * FROM SavedMessage ORDER BY seq DESC LIMIT ?';
-        return (await select(sql, count)).map(checkedMessage);
+        return v.parse(v.array(SavedMessageSchema), await select(sql, count));
       }),
 
     addMessage: (message) => queued(() => put('SavedMessage', [message])),
