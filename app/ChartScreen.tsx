@@ -7,7 +7,7 @@ import { CodeTree } from '@/components/common/CodeTree';
 import { GlowHeader } from '@/components/common/GlowHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { Page } from '@/components/common/Page';
-import { patternOf } from '@/core/morse/table';
+import { patternOf, type Token } from '@/core/morse/table';
 import { usePlayer } from '@/hooks/usePlayer';
 
 import { useStack } from './routes';
@@ -15,11 +15,11 @@ import { useStack } from './routes';
 export function ChartScreen(): ReactElement {
   const navigation = useStack();
   const { t } = useTranslation('chart');
-  const [chosen, setChosen] = useState<string | null>(null);
+  const [chosen, setChosen] = useState<Token | null>(null);
   const { playChar } = usePlayer();
   const pattern = chosen ? patternOf(chosen) : '';
   const choose = useCallback(
-    (char: string) => {
+    (char: Token) => {
       void playChar(char);
       setChosen(char);
     },

@@ -17,6 +17,7 @@ import { KeyDeck } from '@/components/key/KeyDeck';
 import { RhythmAdvice } from '@/components/key/RhythmAdvice';
 import { RhythmStrip } from '@/components/key/RhythmStrip';
 import { tierAfter, tierDotMs, type Tier } from '@/core/keying/tiers';
+import { textOf, type Sign } from '@/core/morse/signs';
 import { copyText, saveText } from '@/hooks/textActions';
 import { useFreeKeying } from '@/hooks/useFreeKeying';
 import { sendToKeyer } from '@/store/keyer';
@@ -62,10 +63,10 @@ const Header = memo(function Header({
 });
 
 const KeyedText = memo(function KeyedText({
-  text,
+  signs,
   begun,
 }: {
-  readonly text: string;
+  readonly signs: readonly Sign[];
   readonly begun: boolean;
 }): ReactElement {
   const { t } = useTranslation('key');
@@ -75,7 +76,7 @@ const KeyedText = memo(function KeyedText({
       <Card style={[styles.text, { height: compact ? 48 : 64 }]}>
         <DecodedText
           testID="keyed-text"
-          text={text}
+          signs={signs}
           placeholder={t('placeholder')}
         />
         <IconButton
@@ -86,7 +87,7 @@ const KeyedText = memo(function KeyedText({
         />
       </Card>
       <TextActions
-        text={text}
+        text={textOf(signs)}
         canClear={begun}
         onClear={() => sendToKeyer({ type: 'clear' })}
         onCopy={copyText}
@@ -99,12 +100,12 @@ const KeyedText = memo(function KeyedText({
 export function KeyScreen(): ReactElement {
   const { t } = useTranslation('key');
   const keying = useFreeKeying();
-  const { tier, text, letters, hint } = keying;
+  const { tier, signs, letters, hint } = keying;
   const bottomHalf = useWindowDimensions().height / 2 - useBottomTabBarHeight();
   return (
     <Page>
       <Header tier={tier} />
-      <KeyedText text={text} begun={text !== '' || letters.length > 0} />
+      <KeyedText signs={signs} begun={signs.length > 0 || letters.length > 0} />
       <View style={styles.tree}>
         <CodeTree pattern={keying.lit} />
         {hint && (

@@ -61,7 +61,7 @@ export function ReceiveScreen(): ReactElement {
       <Card style={compact ? styles.shortText : styles.text}>
         <DecodedText
           testID="received-text"
-          text={text}
+          signs={listening.signs}
           placeholder={t('placeholder')}
         />
         <LiveSymbols />

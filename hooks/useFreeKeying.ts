@@ -14,7 +14,8 @@ import {
   type RhythmHint,
 } from '@/core/keying/rhythm';
 import { tierDotMs, type Tier } from '@/core/keying/tiers';
-import { charOf } from '@/core/morse/table';
+import { textOf, type Sign } from '@/core/morse/signs';
+import { tokenOf } from '@/core/morse/table';
 import { announce } from '@/services/screenReader';
 import { sendToKeyer, useKeyer } from '@/store/keyer';
 import { useSaved } from '@/store/saved';
@@ -26,7 +27,7 @@ interface FreeKeying {
   readonly controls: KeyControls;
   readonly tier: Tier;
   readonly held: boolean;
-  readonly text: string;
+  readonly signs: readonly Sign[];
   readonly lit: string;
   readonly letters: readonly KeyedLetter[];
   readonly hint: RhythmHint | null;
@@ -46,7 +47,7 @@ function silenceDue(keyer: Keyer): Due | null {
 function close(type: 'endLetter' | 'space'): void {
   const { open } = shownTranscript(useKeyer.getState());
   sendToKeyer({ type });
-  if (open !== '') announce(charOf(open));
+  if (open !== '') announce(textOf([tokenOf(open)]));
 }
 
 export function useFreeKeying(): FreeKeying {
@@ -66,7 +67,7 @@ export function useFreeKeying(): FreeKeying {
     controls: useKey(TARGET),
     tier,
     held: keyer.downAtMs !== null,
-    text: shownTranscript(keyer).text,
+    signs: shownTranscript(keyer).signs,
     lit: litPattern(keyer),
     letters,
     hint: hint?.fault === dismissed ? null : hint,

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import { paceAt, textSpans } from '@/core/morse/timing';
+import { signsOf } from '@/core/morse/signs';
+import { FARNSWORTH_WPM, messageSpans, paceAt } from '@/core/morse/timing';
 import { glyphsOf, playableText, type Glyph } from '@/core/morse/typedText';
 import { MESSAGE_LIMIT, messageLength } from '@/core/records/message';
 import { useDraft } from '@/store/draft';
@@ -31,7 +32,12 @@ export function usePlayback(): Playback {
   }, [text]);
 
   const play = (): void =>
-    void player.play(textSpans(sent, paceAt(playbackWpm, farnsworth)));
+    void player.play(
+      messageSpans(
+        signsOf(sent),
+        paceAt(playbackWpm, farnsworth ? FARNSWORTH_WPM : playbackWpm),
+      ),
+    );
 
   // A new speed or sound is heard at once, from the start of the message.
   const restart = useEffectEvent(() => player.playing && play());

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { tierDotMs } from '@/core/keying/tiers';
-import { patternOf } from '@/core/morse/table';
+import { patternOf, type Token } from '@/core/morse/table';
 import { patternSpans, type Span } from '@/core/morse/timing';
 import { tones } from '@/services/tones';
 import type { Ending } from '@/services/tones/toneSource';
@@ -15,7 +15,7 @@ interface Player {
   readonly playing: boolean;
   play(spans: readonly Span[]): Promise<Ending>;
   /** Plays one character at the tier's speed. */
-  playChar(char: string): Promise<Ending>;
+  playChar(char: Token): Promise<Ending>;
   stop(): void;
 }
 

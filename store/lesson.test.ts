@@ -1,5 +1,5 @@
 import { currentChar, phaseOf } from '@/core/course/lesson';
-import { CHARACTERS, patternOf } from '@/core/morse/table';
+import { DIGITS, LETTERS, patternOf } from '@/core/morse/table';
 import { endOf, patternSpans } from '@/core/morse/timing';
 import { migrate } from '@/services/storage/database';
 import { createSqlRepository } from '@/services/storage/sqlRepository';
@@ -52,7 +52,7 @@ it('takes a fallible learner through all 35 levels and all 36 characters', async
     Array.from({ length: 35 }, (_, i) => i + 1),
   );
   expect(outcomes.length).toBeGreaterThan(40);
-  expect(introduced.sort()).toEqual([...CHARACTERS].sort());
+  expect(introduced.sort()).toEqual([...LETTERS, ...DIGITS].sort());
   expect(stats.map(({ char }) => char)).toEqual(introduced);
   expect(progress).toMatchObject({
     level: 35,

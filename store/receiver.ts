@@ -6,7 +6,8 @@ import {
   type Reading,
   type TraceFrame,
 } from '@/core/decoder/reading';
-import type { MorseSymbol } from '@/core/morse/transcript';
+import type { Sign } from '@/core/morse/signs';
+import type { CodeElement } from '@/core/morse/transcript';
 import {
   INPUT_SAMPLE_RATE,
   type InputFault,
@@ -21,6 +22,7 @@ export interface Receiver {
   readonly fault: InputFault | null;
   readonly status: ReceptionStatus;
   readonly text: string;
+  readonly signs: readonly Sign[];
   readonly wpm: number | null;
   readonly pitchHz: number | null;
 }
@@ -28,7 +30,7 @@ export interface Receiver {
 /** What changes with every chunk of sound, apart so that little is redrawn. */
 interface Signal {
   readonly trace: readonly TraceFrame[];
-  readonly symbols: readonly MorseSymbol[];
+  readonly symbols: readonly CodeElement[];
 }
 
 export const useReceiver = create<Receiver>(() => ({
@@ -36,6 +38,7 @@ export const useReceiver = create<Receiver>(() => ({
   fault: null,
   status: 'off',
   text: '',
+  signs: [],
   wpm: null,
   pitchHz: null,
 }));
@@ -65,7 +68,7 @@ export function publish(
   change: Partial<Pick<Receiver, 'phase' | 'fault'>> = {},
 ): void {
   const reading = decoder().read();
-  const { text, wpm, pitchHz, trace, symbols } = reading;
+  const { text, signs, wpm, pitchHz, trace, symbols } = reading;
   const phase = change.phase ?? useReceiver.getState().phase;
   const resting = phase === 'off' ? 'off' : 'starting';
   useSignal.setState({ trace, symbols });
@@ -73,6 +76,7 @@ export function publish(
     ...change,
     status: phase === 'on' ? statusOf(reading) : resting,
     text,
+    signs,
     wpm: wpm && Math.round(wpm),
     pitchHz: pitchHz && Math.round(pitchHz / PITCH_STEP_HZ) * PITCH_STEP_HZ,
   });

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CharTile } from '@/components/common/CharTile';
-import { CHARACTERS } from '@/core/morse/table';
+import { DIGITS, LETTERS, type Token } from '@/core/morse/table';
 import { colour, space } from '@/theme';
 
 interface Props {
-  readonly chosen: string | null;
-  readonly onChoose: (char: string) => void;
+  readonly chosen: Token | null;
+  readonly onChoose: (char: Token) => void;
 }
 
 export function CharGrid({ chosen, onChoose }: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.grid}>
-      {CHARACTERS.map((char) => (
+      {[...LETTERS, ...DIGITS].map((char) => (
         <CharTile
           key={char}
           char={char}

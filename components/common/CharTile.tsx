@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { Token } from '@/core/morse/table';
 import { colour, radius, space, wash } from '@/theme';
 
 import { Label } from './Label';
@@ -10,8 +11,8 @@ import { Tappable } from './Tappable';
 import { spokenPattern } from './wording';
 
 interface Props {
-  readonly char: string;
-  readonly onPress: (char: string) => void;
+  readonly char: Token;
+  readonly onPress: (char: Token) => void;
   readonly tint?: string;
   readonly note?: string;
   readonly style?: StyleProp<ViewStyle>;

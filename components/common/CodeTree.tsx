@@ -6,7 +6,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { charOf, UNKNOWN } from '@/core/morse/table';
+import { UNKNOWN_MARK } from '@/core/morse/signs';
+import { tokenOf } from '@/core/morse/table';
 import { pathOf, TREE_NODES } from '@/core/morse/tree';
 import { colour, glow } from '@/theme';
 
@@ -36,10 +37,10 @@ export const CodeTree = memo(function CodeTree({
   const { t } = useTranslation();
   const [layout, setLayout] = useState<TreeLayout | null>(null);
   const { nodes, leftTree } = useMemo(() => pathOf(pattern), [pattern]);
-  const char = charOf(pattern);
+  const char = tokenOf(pattern);
   const label = t(
-    pattern === '' ? 'tree' : char === UNKNOWN ? 'treeOff' : 'treeAt',
-    { char },
+    pattern === '' ? 'tree' : char === null ? 'treeOff' : 'treeAt',
+    { char: char ?? UNKNOWN_MARK },
   );
   return (
     <View
@@ -63,7 +64,7 @@ export const CodeTree = memo(function CodeTree({
             layout={layout}
             nodes={nodes}
             lit={leftTree ? colour.wrong : colour.accent}
-            endsIn={leftTree ? UNKNOWN : undefined}
+            endsIn={leftTree ? UNKNOWN_MARK : undefined}
           />
         </>
       )}

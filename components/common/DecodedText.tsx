@@ -1,23 +1,25 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { textOf, type Sign } from '@/core/morse/signs';
 import { colour } from '@/theme';
 
 import { Label } from './Label';
 import { useCompact } from './useCompact';
 
 interface Props {
-  readonly text: string;
+  readonly signs: readonly Sign[];
   readonly placeholder: string;
   readonly testID: string;
 }
 
 /** Text that grows at its end, and scrolls to keep that in view. */
 export const DecodedText = memo(function DecodedText({
-  text,
+  signs,
   placeholder,
   testID,
 }: Props): ReactElement {
+  const text = textOf(signs);
   const compact = useCompact();
   const scroller = useRef<ScrollView>(null);
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { patternOf } from '@/core/morse/table';
+import { patternOf, type Token } from '@/core/morse/table';
 import { endOf, patternSpans, type Span } from '@/core/morse/timing';
 import { radius } from '@/theme';
 
@@ -38,7 +38,7 @@ export function SpanBars({
 }
 
 interface PatternProps {
-  readonly char: string;
+  readonly char: Token;
   /** The size of a dot. */
   readonly dot: number;
   readonly tint: string;

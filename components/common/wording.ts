@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { marksOf, patternOf } from '@/core/morse/table';
+import { marksOf, patternOf, type Token } from '@/core/morse/table';
 
 /** A character's pattern in words, for screen readers. */
-export function spokenPattern(t: TFunction, char: string): string {
+export function spokenPattern(t: TFunction, char: Token): string {
   return marksOf(patternOf(char))
     .map((mark) => t(mark === '.' ? 'dot' : 'dash'))
     .join(' ');

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { PatternBars } from '@/components/common/SpanBars';
 import { Tappable } from '@/components/common/Tappable';
-import { charOf, type MorseMark } from '@/core/morse/table';
+import type { MorseMark } from '@/core/morse/table';
 import { colour, radius, size, space } from '@/theme';
 
 interface Props {
@@ -32,7 +32,11 @@ export function MarkButtons({
             onPress={() => onMark(mark)}
             style={styles.button}
           >
-            <PatternBars char={charOf(mark)} dot={18} tint={colour.earned} />
+            <PatternBars
+              char={mark === '.' ? 'E' : 'T'}
+              dot={18}
+              tint={colour.earned}
+            />
             <Label kind="heading" tight>
               {t(mark === '.' ? 'dot' : 'dash')}
             </Label>

@@ -7,7 +7,8 @@ import { Row, stretch } from '@/components/common/Row';
 import { SpanBars } from '@/components/common/SpanBars';
 import type { KeyedLetter } from '@/core/keying/keyer';
 import { measuredWpm } from '@/core/keying/rhythm';
-import { charOf, UNKNOWN } from '@/core/morse/table';
+import { UNKNOWN_MARK } from '@/core/morse/signs';
+import { tokenOf } from '@/core/morse/table';
 import { patternSpans } from '@/core/morse/timing';
 import { colour, space } from '@/theme';
 
@@ -22,13 +23,13 @@ const Letter = memo(function Letter({
   readonly letter: KeyedLetter;
 }): ReactElement {
   const { pattern, presses, dotMs } = letter;
-  const char = charOf(pattern);
-  const tint = char === UNKNOWN ? colour.wrong : colour.earned;
+  const char = tokenOf(pattern);
+  const tint = char === null ? colour.wrong : colour.earned;
   const bars = { dpPerMs: DOT / dotMs, thickness: DOT };
   return (
     <View style={styles.letter}>
       <Label kind="caption" tight>
-        {char}
+        {char ?? UNKNOWN_MARK}
       </Label>
       <SpanBars
         {...bars}

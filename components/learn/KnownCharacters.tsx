@@ -14,6 +14,7 @@ import {
   type Mastery,
 } from '@/core/course/mastery';
 import type { CharStat } from '@/core/records/progress';
+import type { Token } from '@/core/morse/table';
 import { colour, radius, size, space, wash } from '@/theme';
 
 const LOOKS: Readonly<Record<Mastery, { tint: string; icon: IconName }>> = {
@@ -26,7 +27,7 @@ const LOOKS: Readonly<Record<Mastery, { tint: string; icon: IconName }>> = {
 interface Props {
   readonly level: number;
   readonly stats: readonly CharStat[];
-  readonly onHear: (char: string) => void;
+  readonly onHear: (char: Token) => void;
 }
 
 /** The level's characters, tinted by how well each is known. */

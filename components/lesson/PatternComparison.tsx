@@ -6,7 +6,7 @@ import { Label } from '@/components/common/Label';
 import { Row } from '@/components/common/Row';
 import { SpanBars } from '@/components/common/SpanBars';
 import { useCompact } from '@/components/common/useCompact';
-import { patternOf } from '@/core/morse/table';
+import { patternOf, type Token } from '@/core/morse/table';
 import { lengthOf, patternSpans, type Span } from '@/core/morse/timing';
 import { colour, space } from '@/theme';
 
@@ -15,7 +15,7 @@ const TRACK_DOTS = 19;
 
 interface Props {
   /** Null while the character is a secret. */
-  readonly target: string | null;
+  readonly target: Token | null;
   readonly presses: readonly Span[];
   readonly dotMs: number;
   readonly tint: string;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Label } from '@/components/common/Label';
-import { patternOf } from '@/core/morse/table';
+import { isToken, patternOf } from '@/core/morse/table';
 import type { Glyph } from '@/core/morse/typedText';
 import { colour, space } from '@/theme';
 
 /** One text a character, so that a line never breaks inside a pattern. */
 const Cell = memo(function Cell({ kind, text }: Glyph): ReactElement {
-  if (kind === 'playable') {
+  if (isToken(text)) {
     return (
       <Label kind="heading" tint={colour.accent} style={styles.pattern}>
         {patternOf(text).replaceAll('.', '•').replaceAll('-', '–')}

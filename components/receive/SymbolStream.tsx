@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SpanBars } from '@/components/common/SpanBars';
 import { endOf, paceAt, patternSpans, type Span } from '@/core/morse/timing';
-import type { MorseSymbol } from '@/core/morse/transcript';
+import type { CodeElement } from '@/core/morse/transcript';
 import { colour } from '@/theme';
 
 const DOT = 7;
@@ -12,7 +12,7 @@ const SYMBOLS_SHOWN = 40;
 /** Any speed will do, since only the proportions are drawn. */
 const PACE = paceAt(20);
 
-function spansOf(symbols: readonly MorseSymbol[]): Span[] {
+function spansOf(symbols: readonly CodeElement[]): Span[] {
   const spans: Span[] = [];
   let gapMs = 0;
   for (const symbol of symbols) {
@@ -29,7 +29,7 @@ function spansOf(symbols: readonly MorseSymbol[]): Span[] {
 }
 
 interface Props {
-  readonly symbols: readonly MorseSymbol[];
+  readonly symbols: readonly CodeElement[];
 }
 
 /** The dots and dashes behind the text. The oldest run off to the left. */

@@ -5,11 +5,12 @@ import { CharTile } from '@/components/common/CharTile';
 import { Row } from '@/components/common/Row';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import type { Score } from '@/core/course/scoring';
+import type { Token } from '@/core/morse/table';
 import { colour } from '@/theme';
 
 interface Props {
   readonly errors: Score['errors'];
-  readonly onHear: (char: string) => void;
+  readonly onHear: (char: Token) => void;
 }
 
 export function MissedCharacters({
@@ -26,7 +27,7 @@ export function MissedCharacters({
         {missed.map(([char, times]) => (
           <CharTile
             key={char}
-            char={char}
+            char={char as Token}
             tint={colour.wrong}
             note={t('missed', { times })}
             onPress={onHear}

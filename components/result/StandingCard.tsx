@@ -10,11 +10,12 @@ import { percentText } from '@/components/common/wording';
 import { newestAt } from '@/core/course/koch';
 import type { Outcome } from '@/core/course/outcome';
 import { PASS_ACCURACY } from '@/core/course/scoring';
+import type { Token } from '@/core/morse/table';
 import { colour, space } from '@/theme';
 
 interface Props {
   readonly outcome: Outcome;
-  readonly onHear: (char: string) => void;
+  readonly onHear: (char: Token) => void;
 }
 
 /** What the lesson did for the course. */

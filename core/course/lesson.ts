@@ -1,4 +1,5 @@
 import type { KeyEvent } from '@/core/keying/events';
+import type { Token } from '@/core/morse/table';
 import { endOf, withIdealMark, type Span } from '@/core/morse/timing';
 
 import type { Answer } from './scoring';
@@ -15,8 +16,8 @@ const LESSON_WAIT_MS = {
 export interface Lesson {
   readonly dotMs: number;
   /** The characters still to be introduced. The first is on screen. */
-  readonly toIntroduce: readonly string[];
-  readonly prompts: readonly string[];
+  readonly toIntroduce: readonly Token[];
+  readonly prompts: readonly Token[];
   readonly answers: readonly Answer[];
   readonly presses: readonly Span[];
   readonly downAtMs: number | null;
@@ -73,7 +74,7 @@ export function phaseOf(lesson: Lesson): LessonPhase {
 }
 
 /** The character being introduced, asked or judged. */
-export function currentChar(lesson: Lesson): string {
+export function currentChar(lesson: Lesson): Token {
   const index = Math.min(lesson.answers.length, lesson.prompts.length - 1);
   return lesson.toIntroduce[0] ?? lesson.verdict?.char ?? lesson.prompts[index];
 }

@@ -1,3 +1,4 @@
+import type { Token } from '@/core/morse/table';
 import type { CharStat } from '@/core/records/progress';
 
 import { DAY_MS } from './calendar';
@@ -30,7 +31,7 @@ function draw(weights: readonly number[], random: Random): number {
 }
 
 /** Whether `rest` can follow `dealt` without too long a run of one character. */
-function canFollow(dealt: readonly string[], rest: readonly string[]): boolean {
+function canFollow(dealt: readonly Token[], rest: readonly Token[]): boolean {
   return [...new Set([...dealt, ...rest])].every((char) => {
     let run = 0;
     while (dealt[dealt.length - 1 - run] === char) run++;
@@ -40,8 +41,8 @@ function canFollow(dealt: readonly string[], rest: readonly string[]): boolean {
   });
 }
 
-function shuffled(pool: readonly string[], random: Random): string[] {
-  const dealt: string[] = [];
+function shuffled(pool: readonly Token[], random: Random): Token[] {
+  const dealt: Token[] = [];
   const rest = [...pool];
   while (rest.length > 0) {
     const allowed = [...new Set(rest)].filter((char) => {
@@ -61,7 +62,7 @@ export function choosePrompts(
   stats: readonly CharStat[],
   now: Date,
   random: Random,
-): string[] {
+): Token[] {
   const older = charactersAt(level).slice(0, -1);
   const weights = older.map((char) => weightOf(statFor(stats, char), now));
   const pool = Array.from({ length: PROMPTS_PER_LESSON }, (_, index) =>

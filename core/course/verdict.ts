@@ -1,4 +1,4 @@
-import { charOf, patternOf, UNKNOWN } from '@/core/morse/table';
+import { patternOf, tokenOf, type Token } from '@/core/morse/table';
 import { patternKeyed, type Span } from '@/core/morse/timing';
 
 /** Why an answer was wrong. */
@@ -11,7 +11,7 @@ export type Mistake =
   | { readonly kind: 'count'; readonly keyed: number; readonly wanted: number };
 
 export interface Verdict {
-  readonly char: string;
+  readonly char: Token;
   /** Null when the answer was right. */
   readonly mistake: Mistake | null;
   /** The other character that a wrong answer spelled, if any. */
@@ -30,15 +30,15 @@ function mistakeIn(keyed: string, wanted: string): Mistake | null {
 
 /** Only the presses count: a pause inside an answer never splits it. */
 export function judge(
-  char: string,
+  char: Token,
   presses: readonly Span[],
   dotMs: number,
 ): Verdict {
   const keyed = patternKeyed(presses, dotMs);
-  const spelled = charOf(keyed);
+  const spelled = tokenOf(keyed);
   return {
     char,
     mistake: mistakeIn(keyed, patternOf(char)),
-    keyedInstead: spelled === UNKNOWN || spelled === char ? null : spelled,
+    keyedInstead: spelled === char ? null : spelled,
   };
 }

@@ -16,7 +16,7 @@ function played(
   wpm: number,
   { voice = SINE, farnsworth = false, sampleRate = 16_000 } = {},
 ): Sound {
-  const spans = textSpans(text, paceAt(wpm, farnsworth));
+  const spans = textSpans(text, paceAt(wpm, farnsworth ? 8 : wpm));
   const pcm = renderPcm(
     spans,
     endOf(spans[spans.length - 1]) + 100,

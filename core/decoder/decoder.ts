@@ -1,3 +1,4 @@
+import { textOf } from '@/core/morse/signs';
 import { wpmAt } from '@/core/morse/timing';
 
 import type { Band, Source, Tuning } from './band';
@@ -175,7 +176,8 @@ export function createDecoder({
     const wpm = fist && wpmAt(fist.dotMs);
     const idle = silentMs() >= IDLE_MS;
     return {
-      text: shown.transcript.text,
+      signs: shown.transcript.signs,
+      text: textOf(shown.transcript.signs),
       symbols: shown.symbols,
       wpm,
       pitchHz: hearing?.band.tuning.hz || null,

@@ -1,7 +1,7 @@
 import {
   EMPTY_TRANSCRIPT,
   transcribe,
-  type MorseSymbol,
+  type CodeElement,
   type Transcript,
 } from '@/core/morse/transcript';
 
@@ -14,11 +14,11 @@ export const REVISABLE_MS = 6500;
 
 const SYMBOLS_KEPT = 120;
 const MARKS_KEPT = 24;
-const WORD_END: readonly MorseSymbol[] = [' ', '/'];
+const WORD_END: readonly CodeElement[] = [' ', '/'];
 
 interface Page {
   readonly transcript: Transcript;
-  readonly symbols: readonly MorseSymbol[];
+  readonly symbols: readonly CodeElement[];
 }
 
 /** What has been copied down: in ink, and since then in pencil. */
@@ -47,7 +47,7 @@ export const EMPTY_NOTEBOOK: Notebook = {
 };
 
 /** Adds symbols, leaving out gaps that close nothing. */
-function write(page: Page, added: readonly MorseSymbol[]): Page {
+function write(page: Page, added: readonly CodeElement[]): Page {
   let { transcript } = page;
   const symbols = [...page.symbols];
   for (const symbol of added) {

@@ -1,4 +1,5 @@
-import type { MorseSymbol } from '@/core/morse/transcript';
+import type { Sign } from '@/core/morse/signs';
+import type { CodeElement } from '@/core/morse/transcript';
 
 /** The decoder takes one level this often. */
 export const FRAME_MS = 20;
@@ -20,8 +21,9 @@ export interface TraceFrame {
 export interface Reading {
   /** Its last few seconds may still be revised. It may end in one space. */
   readonly text: string;
+  readonly signs: readonly Sign[];
   /** The latest symbols, oldest first, bounded in number. */
-  readonly symbols: readonly MorseSymbol[];
+  readonly symbols: readonly CodeElement[];
   /** The speed of the characters, or null until Morse was heard. */
   readonly wpm: number | null;
   /** Null until Morse was heard, and for replayed levels. */

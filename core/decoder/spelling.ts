@@ -1,5 +1,5 @@
 import { DOTS_PER } from '@/core/morse/timing';
-import type { MorseSymbol } from '@/core/morse/transcript';
+import type { CodeElement } from '@/core/morse/transcript';
 
 import { misfit } from './costs';
 import { lengthOf, type Mark } from './marks';
@@ -53,14 +53,14 @@ export function wordGapFromDots(longGaps: readonly number[]): number {
 
 interface Spelling {
   /** For each mark that was asked for: the gap before it, if any, and itself. */
-  readonly symbols: readonly MorseSymbol[][];
+  readonly symbols: readonly CodeElement[][];
   /** What the silence after the last mark has closed so far. */
-  readonly closing: readonly MorseSymbol[];
+  readonly closing: readonly CodeElement[];
   /** The timing of the latest marks. */
   readonly fist: Fist;
 }
 
-function gapSymbols(dots: number, wordFromDots: number): MorseSymbol[] {
+function gapSymbols(dots: number, wordFromDots: number): CodeElement[] {
   if (dots < LETTER_FROM_DOTS) return [];
   return dots < wordFromDots ? [' '] : [' ', '/'];
 }

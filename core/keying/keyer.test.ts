@@ -20,7 +20,10 @@ const run = (keyer, ...events) =>
 const standard = (...events) => run(newKeyer(80), ...events);
 const keyed = (...timesMs) =>
   timesMs.map((atMs, i) => ({ type: i % 2 ? 'up' : 'down', atMs }));
-const textOf = (keyer) => shownTranscript(keyer).text;
+const textOf = (keyer) =>
+  shownTranscript(keyer)
+    .signs.map((sign) => sign ?? '?')
+    .join('');
 
 /** Keys text with each press and gap passed through `shape`. */
 function hand(text, wpm, shape = (ms) => ms) {

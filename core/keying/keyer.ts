@@ -117,11 +117,11 @@ function released(keyer: Keyer, startMs: number, atMs: number): Keyer {
 
 /** Takes back the last letter, with any space that only the pause since added. */
 function backspaced(keyer: Keyer): Keyer {
-  const { text, open } = keyer.transcript;
-  const erasesSpace = open === '' && text.endsWith(' ');
+  const { signs, open } = keyer.transcript;
+  const erasesSpace = open === '' && signs.at(-1) === ' ';
   return {
     ...newKeyer(keyer.dotMs),
-    transcript: { text: open === '' ? text.slice(0, -1) : text, open: '' },
+    transcript: { signs: open === '' ? signs.slice(0, -1) : signs, open: '' },
     letters: erasesSpace ? keyer.letters : keyer.letters.slice(0, -1),
   };
 }

@@ -1,36 +1,69 @@
 export type MorseMark = '.' | '-';
 
-/** What a pattern that is not in the table reads as. */
-export const UNKNOWN = '?';
-
-/** Letters, then digits. */
-export const CHARACTERS: readonly string[] = [
-  ...'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789',
-];
-
 // prettier-ignore
-const PATTERNS: Readonly<Record<string, string>> = {
+const LETTER_PATTERNS = {
   A: '.-', B: '-...', C: '-.-.', D: '-..', E: '.', F: '..-.', G: '--.',
   H: '....', I: '..', J: '.---', K: '-.-', L: '.-..', M: '--', N: '-.',
   O: '---', P: '.--.', Q: '--.-', R: '.-.', S: '...', T: '-', U: '..-',
   V: '...-', W: '.--', X: '-..-', Y: '-.--', Z: '--..',
-  0: '-----', 1: '.----', 2: '..---', 3: '...--', 4: '....-',
-  5: '.....', 6: '-....', 7: '--...', 8: '---..', 9: '----.',
+} as const;
+
+// prettier-ignore
+const DIGIT_PATTERNS = {
+  '0': '-----', '1': '.----', '2': '..---', '3': '...--', '4': '....-',
+  '5': '.....', '6': '-....', '7': '--...', '8': '---..', '9': '----.',
+} as const;
+
+// prettier-ignore
+const PUNCTUATION_PATTERNS = {
+  '.': '.-.-.-', ',': '--..--', ':': '---...', '?': '..--..', "'": '.----.',
+  '-': '-....-', '/': '-..-.', '(': '-.--.', ')': '-.--.-', '"': '.-..-.',
+  '=': '-...-', '+': '.-.-.', '@': '.--.-.', '!': '-.-.--',
+} as const;
+
+// prettier-ignore
+const PROSIGN_PATTERNS = {
+  '<SK>': '...-.-', '<SOS>': '...---...', '<KA>': '-.-.-', '<AS>': '.-...',
+  '<SN>': '...-.', '<BK>': '-...-.-',
+} as const;
+
+const PATTERNS = {
+  ...LETTER_PATTERNS,
+  ...DIGIT_PATTERNS,
+  ...PUNCTUATION_PATTERNS,
+  ...PROSIGN_PATTERNS,
 };
 
-const BY_PATTERN = new Map(CHARACTERS.map((char) => [PATTERNS[char], char]));
+/** An entry of the table, as it is printed. A prosign is one token. */
+export type Token = keyof typeof PATTERNS;
 
-export function isCharacter(text: string): boolean {
-  return CHARACTERS.includes(text);
+export const LETTERS = Object.keys(LETTER_PATTERNS) as readonly Token[];
+export const DIGITS = Object.keys(DIGIT_PATTERNS) as readonly Token[];
+export const PUNCTUATION = Object.keys(
+  PUNCTUATION_PATTERNS,
+) as readonly Token[];
+export const PROSIGNS = Object.keys(PROSIGN_PATTERNS) as readonly Token[];
+
+export const TOKENS: readonly Token[] = [
+  ...LETTERS,
+  ...DIGITS,
+  ...PUNCTUATION,
+  ...PROSIGNS,
+];
+
+const BY_PATTERN = new Map(TOKENS.map((token) => [patternOf(token), token]));
+
+export function isToken(text: string): text is Token {
+  return Object.hasOwn(PATTERNS, text);
 }
 
-/** `char` must be one of CHARACTERS. */
-export function patternOf(char: string): string {
-  return PATTERNS[char];
+export function patternOf(token: Token): string {
+  return PATTERNS[token];
 }
 
-export function charOf(pattern: string): string {
-  return BY_PATTERN.get(pattern) ?? UNKNOWN;
+/** Null for a pattern that is not in the table. */
+export function tokenOf(pattern: string): Token | null {
+  return BY_PATTERN.get(pattern) ?? null;
 }
 
 export function marksOf(pattern: string): MorseMark[] {

@@ -1,3 +1,4 @@
+import { signsOf, type Sendable } from './signs';
 import { marksOf, patternOf, type MorseMark } from './table';
 
 /** Lengths in dots. */
@@ -6,7 +7,9 @@ export const DOTS_PER = { dash: 3, letterGap: 3, wordGap: 7 } as const;
 /** A mark of this many dots or more is a dash. */
 export const DASH_FROM_DOTS = 2;
 
-const FARNSWORTH_WPM = 8;
+/** The overall speed under the Farnsworth setting. */
+export const FARNSWORTH_WPM = 8;
+
 const DOT_MS_AT_1_WPM = 1200;
 /** PARIS, the standard word, is 50 dots long, of which 19 are spacing. */
 const PARIS_DOTS = { all: 50, spacing: 19 } as const;
@@ -53,13 +56,13 @@ function dotsIn(mark: MorseMark): number {
   return mark === '.' ? 1 : DOTS_PER.dash;
 }
 
-/** Farnsworth stretches the spacing until PARIS takes as long as at 8 WPM. */
-export function paceAt(wpm: number, farnsworth = false): Pace {
+/** Stretches the spacing until PARIS takes as long as at `overallWpm`. */
+export function paceAt(wpm: number, overallWpm = wpm): Pace {
   const dotMs = dotMsAt(wpm);
   const { all, spacing } = PARIS_DOTS;
   const stretchedMs =
-    (all * dotMsAt(FARNSWORTH_WPM) - (all - spacing) * dotMs) / spacing;
-  const gapDotMs = farnsworth ? Math.max(dotMs, stretchedMs) : dotMs;
+    (all * dotMsAt(overallWpm) - (all - spacing) * dotMs) / spacing;
+  const gapDotMs = overallWpm < wpm ? stretchedMs : dotMs;
   return {
     dotMs,
     letterGapMs: DOTS_PER.letterGap * gapDotMs,
@@ -92,16 +95,20 @@ export function withIdealMark(
   return [...presses, ...patternSpans(mark, dotMs, fromMs)];
 }
 
-/** The tones of clean text: table characters, with one space between words. */
-export function textSpans(text: string, pace: Pace): Span[] {
+/** The tones of a message. */
+export function messageSpans(signs: readonly Sendable[], pace: Pace): Span[] {
   const spans: Span[] = [];
-  for (const word of text.split(' ')) {
-    [...word].forEach((char, index) => {
-      const last = spans.at(-1);
-      const gapMs = index === 0 ? pace.wordGapMs : pace.letterGapMs;
-      const fromMs = last ? endOf(last) + gapMs : 0;
-      spans.push(...patternSpans(patternOf(char), pace.dotMs, fromMs));
-    });
-  }
+  signs.forEach((sign, index) => {
+    if (sign === ' ') return;
+    const last = spans.at(-1);
+    const gapMs = signs[index - 1] === ' ' ? pace.wordGapMs : pace.letterGapMs;
+    const fromMs = last ? endOf(last) + gapMs : 0;
+    spans.push(...patternSpans(patternOf(sign), pace.dotMs, fromMs));
+  });
   return spans;
+}
+
+/** The tones of text that the app itself wrote. */
+export function textSpans(text: string, pace: Pace): Span[] {
+  return messageSpans(signsOf(text), pace);
 }

@@ -1,23 +1,25 @@
-import { charOf, type MorseMark } from './table';
+import type { Sign } from './signs';
+import { tokenOf, type MorseMark } from './table';
 
 /** A dot, a dash, the end of a letter or the end of a word. */
-export type MorseSymbol = MorseMark | ' ' | '/';
+export type CodeElement = MorseMark | ' ' | '/';
 
 export interface Transcript {
-  readonly text: string;
+  readonly signs: readonly Sign[];
   /** The marks of the letter that no gap has closed yet. */
   readonly open: string;
 }
 
-export const EMPTY_TRANSCRIPT: Transcript = { text: '', open: '' };
+export const EMPTY_TRANSCRIPT: Transcript = { signs: [], open: '' };
 
-/** The one step from symbols to text. It never leads with or doubles a space. */
+/** The one step from elements to text. It never leads with or doubles a space. */
 export function transcribe(
-  { text, open }: Transcript,
-  symbol: MorseSymbol,
+  { signs, open }: Transcript,
+  element: CodeElement,
 ): Transcript {
-  if (symbol === '.' || symbol === '-') return { text, open: open + symbol };
-  const closed = open === '' ? text : text + charOf(open);
-  const spaced = symbol === '/' && closed !== '' && !closed.endsWith(' ');
-  return { text: spaced ? `${closed} ` : closed, open: '' };
+  if (element === '.' || element === '-')
+    return { signs, open: open + element };
+  const closed = open === '' ? signs : [...signs, tokenOf(open)];
+  const spaced = element === '/' && closed.length > 0 && closed.at(-1) !== ' ';
+  return { signs: spaced ? [...closed, ' '] : closed, open: '' };
 }

@@ -1,10 +1,10 @@
-import { CHARACTERS, charOf, patternOf, UNKNOWN } from './table';
+import { DIGITS, patternOf, tokenOf, type Token } from './table';
 
 export interface TreeNode {
   /** The marks that lead here. The root's is empty. */
   readonly pattern: string;
   /** Null where the code has no letter or digit. */
-  readonly char: string | null;
+  readonly char: Token | null;
   /** From 0 to TREE_COLUMNS - 1, with dots to the left. */
   readonly column: number;
 }
@@ -19,10 +19,9 @@ function nodeAt(pattern: string): TreeNode {
     (sum, mark) => 2 * sum + (mark === '-' ? 1 : 0),
     0,
   );
-  const char = charOf(pattern);
   return {
     pattern,
-    char: char === UNKNOWN ? null : char,
+    char: tokenOf(pattern),
     column: ((index + 0.5) * TREE_COLUMNS) / 2 ** pattern.length - 0.5,
   };
 }
@@ -35,8 +34,7 @@ function subtree(pattern: string): TreeNode[] {
 
 /** Sibling digits would overlap, so each is pushed a whole column clear. */
 function digitRow(): TreeNode[] {
-  const row = CHARACTERS.map(patternOf)
-    .filter((pattern) => pattern.length === TREE_DEPTH)
+  const row = DIGITS.map(patternOf)
     .map(nodeAt)
     .sort((a, b) => a.column - b.column);
   let previous = -1;

@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { isCharacter } from './table';
+import { isToken } from './table';
 
 /** One character as a person sees it, or one run of white space. */
 export interface Glyph {
@@ -17,7 +17,7 @@ function glyphOf(grapheme: string): Glyph | null {
   if (seen.trim() === '') return { kind: 'gap', text: ' ' };
   // Only a to z: the upper case of "ı" would pass for I.
   const upper = seen.replace(/[a-z]/, (letter) => letter.toUpperCase());
-  return isCharacter(upper)
+  return isToken(upper)
     ? { kind: 'playable', text: upper }
     : { kind: 'unsupported', text: grapheme };
 }

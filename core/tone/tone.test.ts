@@ -69,7 +69,7 @@ describe('rendered samples', () => {
     [false, [180, 420]],
     [true, [891, 2078]],
   ])('space "EE E" at 20 WPM, Farnsworth %s', (farnsworth, expected) => {
-    const [a, b, c] = tonesIn(render('EE E', paceAt(20, farnsworth)));
+    const [a, b, c] = tonesIn(render('EE E', paceAt(20, farnsworth ? 8 : 20)));
     expect(Math.abs(b.startMs - endOf(a) - expected[0])).toBeLessThanOrEqual(1);
     expect(Math.abs(c.startMs - endOf(b) - expected[1])).toBeLessThanOrEqual(1);
   });
@@ -147,7 +147,10 @@ describe('clips', () => {
         fc.integer({ min: 5, max: 40 }),
         fc.boolean(),
         (text, wpm, farnsworth) => {
-          const spans = textSpans(text.join(' '), paceAt(wpm, farnsworth));
+          const spans = textSpans(
+            text.join(' '),
+            paceAt(wpm, farnsworth ? 8 : wpm),
+          );
           let offsetMs = -LEAD_MS;
           const starts = clipsOf(spans).flatMap((clip) => {
             expect(lengthOf(clip.spans)).toBeLessThan(LONGEST_CLIP_MS + 1);
