@@ -70,6 +70,8 @@ export function createDecoder({
   let line = amplitudeOf(thresholdDbAt(sensitivity));
   let following: Following = { hearing: null, notebook: EMPTY_NOTEBOOK };
   let metered: Band | null = null;
+  let copied: Reading['lines'] = [];
+  let copiedText = '';
   let frames = 0;
   let auditions = 0;
   let faintUntilMs = 0;
@@ -175,7 +177,18 @@ export function createDecoder({
     );
     const wpm = fist && wpmAt(fist.dotMs);
     const idle = silentMs() >= IDLE_MS;
+    const { signs } = shown.transcript;
+    if (textOf(signs) !== copiedText) {
+      copiedText = textOf(signs);
+      copied = signs.length
+        ? [signs.map((sign) => ({ sign, unsure: sign === null }))]
+        : [];
+    }
+    const faint = nowMs() < faintUntilMs;
     return {
+      lines: copied,
+      advice: faint ? 'raise' : null,
+      advisedSensitivity: faint ? SENSITIVITY.max : null,
       signs: shown.transcript.signs,
       text: textOf(shown.transcript.signs),
       symbols: shown.symbols,
@@ -183,7 +196,7 @@ export function createDecoder({
       pitchHz: hearing?.band.tuning.hz || null,
       tooFast: !idle && wpm !== null && wpm >= TOO_FAST_WPM,
       idle,
-      faint: nowMs() < faintUntilMs,
+      faint,
       levelDb: trace.at(-1)?.levelDb ?? SILENCE_DB,
       thresholdDb: trace.at(-1)?.thresholdDb ?? SILENCE_DB,
       trace,

@@ -17,11 +17,32 @@ export interface TraceFrame {
   readonly mark: boolean;
 }
 
+/** One place in the copy. */
+export interface Copied {
+  readonly sign: Sign;
+  /** Its marks or gaps could well have been read another way. */
+  readonly unsure: boolean;
+}
+
+/** What was copied between two long pauses. It may end in one space. */
+export type Line = readonly Copied[];
+
+/**
+ * `raise`: Morse is heard that a higher sensitivity would print. `lower`: loud
+ * sound is being printed that the default would refuse. `notMorse`: a tone is
+ * heard that is not keyed like Morse.
+ */
+export type Advice = 'raise' | 'lower' | 'notMorse';
+
 /** A snapshot: later sound never changes it. */
 export interface Reading {
   /** Its last few seconds may still be revised. It may end in one space. */
   readonly text: string;
   readonly signs: readonly Sign[];
+  readonly lines: readonly Line[];
+  readonly advice: Advice | null;
+  /** The setting to move to, while the advice is `raise` or `lower`. */
+  readonly advisedSensitivity: number | null;
   /** The latest symbols, oldest first, bounded in number. */
   readonly symbols: readonly CodeElement[];
   /** The speed of the characters, or null until Morse was heard. */
