@@ -1,7 +1,7 @@
 import '@/i18n';
 
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { FaultPage } from '@/components/common/FaultPage';
-import { NoticeBar } from '@/components/common/NoticeBar';
+import { NoticeContext } from '@/components/common/NoticeBar';
 import { useNoticeBar } from '@/hooks/useNoticeBar';
 import { useStartUp } from '@/hooks/useStartUp';
 import { colour } from '@/theme';
@@ -30,9 +30,8 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-function Notices(): ReactElement | null {
-  const notice = useNoticeBar();
-  return notice && <NoticeBar {...notice} />;
+function Notices({ children }: PropsWithChildren): ReactElement {
+  return <NoticeContext value={useNoticeBar()}>{children}</NoticeContext>;
 }
 
 function Started(): ReactElement | null {
@@ -56,9 +55,10 @@ export function Root(): ReactElement {
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ErrorBoundary FallbackComponent={Crashed}>
-          <Started />
+          <Notices>
+            <Started />
+          </Notices>
         </ErrorBoundary>
-        <Notices />
       </SafeAreaProvider>
     </View>
   );

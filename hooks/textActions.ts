@@ -6,12 +6,16 @@ import {
   messageLength,
   type MessageSource,
 } from '@/core/records/message';
-import { showNotice } from '@/store/notice';
+import { logError } from '@/services/errorLog';
+import { showError, showNotice } from '@/store/notice';
 import { addMessage } from '@/store/saved';
 
 export async function copyText(text: string): Promise<void> {
-  const copied = await setStringAsync(text).catch(() => false);
-  showNotice(copied ? 'copied' : 'copyFailed');
+  const copied = await setStringAsync(text).catch((error) =>
+    logError('clipboard.copy', error),
+  );
+  if (copied) showNotice('notices.copied');
+  else showError('notices.copyFailed');
 }
 
 /** A second tap this soon after the first is the same wish. */
@@ -23,13 +27,16 @@ export async function saveText(
   text: string,
   source: MessageSource,
 ): Promise<void> {
-  if (messageLength(text) > MESSAGE_LIMIT) return showNotice('messageTooLong');
+  if (messageLength(text) > MESSAGE_LIMIT) {
+    const values = { limit: MESSAGE_LIMIT };
+    return showError('notices.messageTooLong', { values });
+  }
   const atMs = performance.now();
   if (text === lastSave.text && atMs - lastSave.atMs < DOUBLE_TAP_MS) return;
   lastSave = { text, atMs };
   const createdAt = new Date().toISOString();
   if (await addMessage({ id: randomUUID(), text, source, createdAt })) {
-    showNotice('messageSaved');
+    showNotice(source === 'typed' ? 'notices.saved' : 'notices.savedElsewhere');
   } else {
     lastSave = { text: '', atMs };
   }

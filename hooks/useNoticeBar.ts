@@ -1,24 +1,52 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MESSAGE_LIMIT } from '@/core/records/message';
-import { NOTICE_IS_ERROR } from '@/core/records/notice';
 import { announce } from '@/services/screenReader';
-import { hideNotice, useNotice } from '@/store/notice';
+import {
+  hideNotice,
+  useNotice,
+  type Notice,
+  type TextKey,
+} from '@/store/notice';
 
-const SHOWN_MS = { news: 2000, error: 5000 } as const;
+interface WordedNotice {
+  readonly text: string;
+  readonly error: boolean;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+type Translate = (key: TextKey, values?: Notice['values']) => string;
+
+function shownMs({ action, error }: WordedNotice): number {
+  if (action) return 20_000;
+  return error ? 6000 : 2500;
+}
+
+function worded(notice: Notice, t: Translate): WordedNotice {
+  const { text, values, error, action } = notice;
+  return {
+    text: t(text, values),
+    error,
+    action: action && {
+      label: t(action.label),
+      onPress() {
+        hideNotice();
+        action.run();
+      },
+    },
+  };
+}
 
 /** The notice to show now. It is read out, and goes away by itself. */
-export function useNoticeBar(): { text: string; error: boolean } | null {
-  const { t } = useTranslation();
+export function useNoticeBar(): WordedNotice | null {
+  const t = useTranslation().t as Translate;
   const { notice } = useNotice();
-  const text = notice && t(`notices.${notice.kind}`, { limit: MESSAGE_LIMIT });
-  const error = notice !== null && NOTICE_IS_ERROR[notice.kind];
+  const shown = useMemo(() => notice && worded(notice, t), [notice, t]);
   useEffect(() => {
-    if (!text) return undefined;
-    announce(text);
-    const timer = setTimeout(hideNotice, SHOWN_MS[error ? 'error' : 'news']);
+    if (!shown) return undefined;
+    announce(shown.text);
+    const timer = setTimeout(() => hideNotice(), shownMs(shown));
     return () => clearTimeout(timer);
-  }, [notice, text, error]);
-  return text ? { text, error } : null;
+  }, [shown]);
+  return shown;
 }

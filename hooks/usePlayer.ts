@@ -6,7 +6,7 @@ import { patternOf, type Token } from '@/core/morse/table';
 import { patternSpans, type Span } from '@/core/morse/timing';
 import { tones } from '@/services/tones';
 import type { Ending } from '@/services/tones/toneSource';
-import { showNotice } from '@/store/notice';
+import { showError } from '@/store/notice';
 import { useSaved } from '@/store/saved';
 
 import { useForeground } from './useForeground';
@@ -30,7 +30,7 @@ export function usePlayer(): Player {
     latest.current = started;
     setPlaying(true);
     const ending = await started;
-    if (ending === 'failed') showNotice('soundFailed');
+    if (ending === 'failed') showError('notices.soundFailed');
     if (latest.current === started) {
       latest.current = null;
       setPlaying(false);

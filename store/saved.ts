@@ -6,7 +6,7 @@ import { NO_PROGRESS } from '@/core/records/progress';
 import { INITIAL_SETTINGS, type Settings } from '@/core/records/settings';
 import type { Course, Repository } from '@/services/storage/repository';
 
-import { showNotice } from './notice';
+import { showError, showNotice } from './notice';
 
 /** What the database holds, as last read. */
 interface Saved {
@@ -44,7 +44,7 @@ async function written(write: Promise<void>): Promise<boolean> {
     await write;
     return true;
   } catch {
-    showNotice('writeFailed');
+    showError('notices.writeFailed');
     return false;
   }
 }
@@ -69,14 +69,15 @@ export function saveLesson(record: LessonRecord): Promise<boolean> {
 }
 
 export async function resetCourse(): Promise<void> {
-  if (await writeCourse(repository.resetCourse())) showNotice('progressReset');
+  if (await writeCourse(repository.resetCourse()))
+    showNotice('notices.progressReset');
 }
 
 async function readMessages(): Promise<void> {
   try {
     useSaved.setState({ messages: await repository.messages(messagesWanted) });
   } catch {
-    showNotice('readFailed');
+    showError('notices.readFailed');
   }
 }
 

@@ -24,6 +24,7 @@ interface Props {
   /** Read out in place of the label. */
   readonly spoken?: string;
   readonly style?: StyleProp<ViewStyle>;
+  readonly testID?: string;
 }
 
 export function Button({
@@ -35,10 +36,12 @@ export function Button({
   disabled = false,
   spoken,
   style,
+  testID,
 }: Props): ReactElement {
   const { fill, edge, ink } = LOOKS[disabled ? 'quiet' : look];
   return (
     <Tappable
+      testID={testID}
       onPress={onPress}
       disabled={disabled}
       aria-label={spoken}

@@ -13,10 +13,17 @@ interface Props {
   >;
   readonly onKeep: () => void;
   readonly onDestroy: () => void;
+  /** Going ahead loses nothing, so its button is not red. */
+  readonly harmless?: boolean;
 }
 
 /** Asks before something is lost. The system's alert does not exist on web. */
-export function Dialog({ words, onKeep, onDestroy }: Props): ReactElement {
+export function Dialog({
+  words,
+  onKeep,
+  onDestroy,
+  harmless,
+}: Props): ReactElement {
   return (
     <Modal
       transparent
@@ -33,7 +40,11 @@ export function Dialog({ words, onKeep, onDestroy }: Props): ReactElement {
             {words.body}
           </Label>
           <Button label={words.keep} onPress={onKeep} />
-          <Button look="danger" label={words.destroy} onPress={onDestroy} />
+          <Button
+            look={harmless ? 'secondary' : 'danger'}
+            label={words.destroy}
+            onPress={onDestroy}
+          />
         </Card>
       </ScrollView>
     </Modal>

@@ -11,6 +11,7 @@ interface Props {
   readonly label: string;
   readonly onPress: () => void;
   readonly disabled?: boolean;
+  readonly testID?: string;
 }
 
 /** A disc with an icon. */

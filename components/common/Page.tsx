@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colour, size, space } from '@/theme';
 
+import { NoticeRow } from './NoticeBar';
 import { useCompact } from './useCompact';
 
 interface Props {
@@ -13,6 +14,8 @@ interface Props {
   readonly pushed?: boolean;
   /** Stays at the bottom while the rest scrolls. */
   readonly footer?: ReactNode;
+  /** It has a `NoticeOverlay`, so that no row is made for a notice and nothing moves. */
+  readonly placesNotice?: boolean;
 }
 
 /** A screen's ground: safe insets, gutters, and one column on a tablet. */
@@ -21,6 +24,7 @@ export function Page({
   scrolls,
   pushed,
   footer,
+  placesNotice,
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const tight = useCompact() && styles.tight;
@@ -42,6 +46,7 @@ export function Page({
       ) : (
         <View style={[styles.column, tight, styles.fills]}>{children}</View>
       )}
+      {!placesNotice && <NoticeRow />}
       {footer && <View style={[styles.column, tight]}>{footer}</View>}
     </View>
   );

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as v from 'valibot';
 
 import { choice, text } from './fields';
@@ -16,7 +16,21 @@ export type SavedMessage = Readonly<v.InferOutput<typeof SavedMessageSchema>>;
 
 export type MessageSource = SavedMessage['source'];
 
-/** Counts characters as a person sees them, so an emoji is one. */
+/** The longest emoji has 15 UTF-16 units. */
+const MOST_UNITS_A_CHARACTER = 16;
+
+/**
+ * Counts characters as a person sees them, so an emoji is one. What is too long
+ * for a character, such as a pile of accents, counts by its UTF-16 units. So does
+ * text that is too long for any message, which is therefore never read through.
+ */
 export function messageLength(typed: string): number {
-  return countGraphemes(typed);
+  if (typed.length > MESSAGE_LIMIT * MOST_UNITS_A_CHARACTER) {
+    return typed.length;
+  }
+  let length = 0;
+  for (const { length: units } of splitGraphemes(typed)) {
+    length += units > MOST_UNITS_A_CHARACTER ? units : 1;
+  }
+  return length;
 }

@@ -10,6 +10,7 @@ export const common = {
   copy: 'Copy',
   saveMessage: 'Save message',
   back: 'Back',
+  undo: 'Undo',
   level: 'Level {{level}}',
   tryAgain: 'Try again',
   wpm: '{{wpm}} WPM',
@@ -34,7 +35,9 @@ export const common = {
   farnsworth: 'Farnsworth spacing',
   notices: {
     copied: 'Copied.',
-    messageSaved: 'Saved. Find it in Playback, on the Key tab.',
+    cleared: 'Text cleared.',
+    saved: 'Saved.',
+    savedElsewhere: 'Saved. Find it in Playback, on the Key tab.',
     progressReset: 'Progress was reset.',
     copyFailed: 'Could not copy the text.',
     writeFailed: 'Could not save. Nothing was changed.',

@@ -1,0 +1,22 @@
+import type { PickedFile } from './pickedFile';
+
+/** Opens the browser's file picker, which it allows only during a tap. */
+export async function pickFile(
+  mimeTypes: readonly string[] = [],
+): Promise<PickedFile | null> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.accept = mimeTypes.join();
+  input.hidden = true;
+  // Safari sends no events to an input that is not in the page.
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  input.remove();
+  const file = input.files?.[0];
+  if (!file) return null;
+  return { name: file.name, uri: URL.createObjectURL(file), content: file };
+}
