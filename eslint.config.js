@@ -70,7 +70,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['@/services/**'], allowTypeImports: true }] },
+        {
+          patterns: [
+            {
+              group: ['@/services/**', '!@/services/errorLog'],
+              allowTypeImports: true,
+            },
+          ],
+        },
       ],
     },
   },
