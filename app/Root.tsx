@@ -4,12 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { FaultPage } from '@/components/common/FaultPage';
 import { NoticeContext } from '@/components/common/NoticeBar';
 import { useNoticeBar } from '@/hooks/useNoticeBar';
@@ -51,7 +51,7 @@ function Started(): ReactElement | null {
 
 export function Root(): ReactElement {
   return (
-    <View style={{ flex: 1, backgroundColor: colour.page }}>
+    <DoubleTapGuard style={{ flex: 1, backgroundColor: colour.page }}>
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ErrorBoundary FallbackComponent={Crashed}>
@@ -60,6 +60,6 @@ export function Root(): ReactElement {
           </Notices>
         </ErrorBoundary>
       </SafeAreaProvider>
-    </View>
+    </DoubleTapGuard>
   );
 }

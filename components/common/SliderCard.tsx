@@ -61,7 +61,8 @@ export function SliderCard(props: Props): ReactElement {
       {/* The library's slider gives no value and takes no keys in a browser. */}
       <View
         accessible
-        role="slider"
+        // iOS gives no adjustable trait for `role="slider"`.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={title}
         aria-valuemin={0}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -36,6 +37,8 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
+    // A phone then names this view as a touch's target, for `DoubleTapGuard`.
+    ...Platform.select({ native: { pointerEvents: 'box-only' } }),
   },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
