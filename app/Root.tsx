@@ -17,6 +17,7 @@ import { useStartUp } from '@/hooks/useStartUp';
 import { colour } from '@/theme';
 
 import { Navigation } from './Navigation';
+import { SignalLight } from './SignalLight';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export function Root(): ReactElement {
             <Started />
           </Notices>
         </ErrorBoundary>
+        <SignalLight />
       </SafeAreaProvider>
     </DoubleTapGuard>
   );

@@ -17,8 +17,6 @@ import { SETTING_RANGES, type Settings } from '@/core/records/settings';
 import { usePlayer } from '@/hooks/usePlayer';
 import { changeSettings, resetCourse, useSaved } from '@/store/saved';
 
-const PREVIEW_CHAR = 'K';
-
 function ResetProgress(): ReactElement {
   const { t } = useTranslation('settings');
   const [asking, setAsking] = useState(false);
@@ -49,10 +47,10 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { t: common } = useTranslation();
   const settings = useSaved((saved) => saved.settings);
-  const { playChar } = usePlayer();
+  const { preview } = usePlayer();
   const changeAndPreview = (change: Partial<Settings>): void => {
     void changeSettings(change);
-    void playChar(PREVIEW_CHAR);
+    preview();
   };
   return (
     <Page scrolls>

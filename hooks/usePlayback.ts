@@ -37,6 +37,7 @@ export function usePlayback(): Playback {
         signsOf(sent),
         paceAt(playbackWpm, farnsworth ? FARNSWORTH_WPM : playbackWpm),
       ),
+      playbackWpm,
     );
 
   // A new speed or sound is heard at once, from the start of the message.

@@ -1,61 +1,93 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { tierDotMs } from '@/core/keying/tiers';
-import { patternOf, type Token } from '@/core/morse/table';
-import { patternSpans, type Span } from '@/core/morse/timing';
-import { tones } from '@/services/tones';
+import { TIER_WPM } from '@/core/keying/tiers';
+import type { Token } from '@/core/morse/table';
+import { messageSpans, paceAt, type Span } from '@/core/morse/timing';
+import { fastestWpm, outputsFor, silenceOf } from '@/core/outputs/outputs';
+import type { Settings } from '@/core/records/settings';
+import { playSignal, type Signal } from '@/services/outputs';
 import type { Ending } from '@/services/tones/toneSource';
 import { showError } from '@/store/notice';
+import { hideSilenceNotice, showSilenceNotice } from '@/store/outputs';
 import { useSaved } from '@/store/saved';
 
 import { useForeground } from './useForeground';
 
-interface Player {
-  readonly playing: boolean;
-  play(spans: readonly Span[]): Promise<Ending>;
-  /** Plays one character at the tier's speed. */
-  playChar(char: Token): Promise<Ending>;
+interface Transport {
+  /**
+   * Signals on every output that is on. `wpm` is the speed of the characters,
+   * which limits the light. `onMark` is told each span's index as it begins.
+   */
+  play(
+    spans: readonly Span[],
+    wpm: number,
+    onMark?: (index: number) => void,
+  ): Promise<Ending>;
+  /** Signals one character at the tier's speed, or as near as can be shown. */
+  playChar(token: Token): Promise<Ending>;
+  /** Sounds the chosen tone, whichever outputs are on. */
+  preview(): void;
   stop(): void;
 }
 
-/** A screen's sounds, which stop for good when it or the app is left. */
+interface Player extends Transport {
+  readonly playing: boolean;
+}
+
+const PREVIEW_TOKEN = 'K';
+const SOUND_ALONE = {
+  playSound: true,
+  playVibration: false,
+  screen: false,
+  torch: false,
+} as const;
+
+const currentSettings = (): Settings => useSaved.getState().settings;
+
+function createTransport(setPlaying: (playing: boolean) => void): Transport {
+  let latest: Signal | null = null;
+
+  async function start(
+    settings: Settings,
+    ...[spans, wpm, onMark]: Parameters<Transport['play']>
+  ): Promise<Ending> {
+    const silence = silenceOf(settings);
+    if (silence) showSilenceNotice(silence);
+    else hideSilenceNotice();
+    const outputs = outputsFor(settings, 'playback', wpm);
+    const signal = playSignal(spans, outputs, settings, onMark);
+    latest = signal;
+    setPlaying(true);
+    const ending = await signal.ending;
+    if (ending === 'failed') showError('notices.soundFailed');
+    if (latest === signal) setPlaying(false);
+    return ending;
+  }
+
+  function startToken(settings: Settings, token: Token): Promise<Ending> {
+    const wpm = Math.min(TIER_WPM[settings.tier], fastestWpm(settings));
+    return start(settings, messageSpans([token], paceAt(wpm)), wpm);
+  }
+
+  return {
+    play: (...signal) => start(currentSettings(), ...signal),
+    playChar: (token) => startToken(currentSettings(), token),
+    preview: () =>
+      void startToken({ ...currentSettings(), ...SOUND_ALONE }, PREVIEW_TOKEN),
+    stop: () => latest?.stop(),
+  };
+}
+
+/** A screen's signals, which stop for good when it or the app is left. */
 export function usePlayer(): Player {
   const [playing, setPlaying] = useState(false);
-  const latest = useRef<Promise<Ending> | null>(null);
-
-  const play = useCallback<Player['play']>(async (spans) => {
-    const { settings } = useSaved.getState();
-    const started = tones.play(spans, settings);
-    latest.current = started;
-    setPlaying(true);
-    const ending = await started;
-    if (ending === 'failed') showError('notices.soundFailed');
-    if (latest.current === started) {
-      latest.current = null;
-      setPlaying(false);
-    }
-    return ending;
-  }, []);
-
-  const playChar = useCallback<Player['playChar']>(
-    (char) => {
-      const dotMs = tierDotMs(useSaved.getState().settings.tier);
-      return play(patternSpans(patternOf(char), dotMs));
-    },
-    [play],
-  );
-
-  const stop = useCallback(() => {
-    if (latest.current) tones.stop();
-  }, []);
-
+  const transport = useMemo(() => createTransport(setPlaying), []);
   const focused = useIsFocused();
   const foreground = useForeground();
   useEffect(
-    () => (focused && foreground ? stop : undefined),
-    [focused, foreground, stop],
+    () => (focused && foreground ? transport.stop : undefined),
+    [focused, foreground, transport],
   );
-
-  return { playing, play, playChar, stop };
+  return { playing, ...transport };
 }

@@ -4,6 +4,7 @@ import type { ToneSource } from '@/services/tones/toneSource';
 /** A ToneSource that makes no sound, and notes when tones start and stop. */
 export function createRecordingTones() {
   let end = null;
+  let startedMs = 0;
   const listeners = new Set<() => void>();
   const log = { played: [], keyed: [], awake: null };
   const source: ToneSource = {
@@ -11,6 +12,7 @@ export function createRecordingTones() {
       end?.('stopped');
       const played = { spans, sound, ending: null };
       log.played.push(played);
+      startedMs = Date.now();
       return new Promise((resolve) => {
         const timer = setTimeout(() => end('finished'), endOf(spans.at(-1)));
         end = (ending) => {
@@ -20,6 +22,7 @@ export function createRecordingTones() {
         };
       });
     },
+    positionMs: () => (end ? Date.now() - startedMs : null),
     stop: () => end?.('stopped'),
     wakeKey: (sound) => void (log.awake = sound),
     restKey: () => void (log.awake = null),

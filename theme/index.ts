@@ -12,6 +12,7 @@ const palette = {
   ash: '#9BA0A6',
   silver: '#B9C0C7',
   white: '#EAEAEA',
+  snow: '#FFFFFF',
   cyan: '#00E6FF',
   blue: '#0A84FF',
   gold: '#FFD700',
@@ -48,6 +49,7 @@ export const colour = {
   accentDeep: palette.blue,
   earned: palette.gold,
   earnedDeep: palette.amber,
+  lamp: palette.snow,
   flame: palette.orange,
   right: palette.green,
   wrong: palette.coral,
@@ -57,6 +59,7 @@ export const colour = {
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radius = {
+  toggle: 12,
   control: 16,
   key: 18,
   card: 20,
@@ -94,6 +97,7 @@ export const type = {
   rowTitle: { fontSize: 14, fontWeight: '700' },
   detail: { fontSize: 14, fontWeight: '400' },
   caption: { fontSize: 12, fontWeight: '700', letterSpacing: 0.6 },
+  tag: { fontSize: 11, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
 /** For SVG text, which does not inherit the system font in a browser. */

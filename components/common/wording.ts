@@ -1,6 +1,30 @@
 import type { TFunction } from 'i18next';
 
-import { marksOf, patternOf, type Token } from '@/core/morse/table';
+import {
+  isProsign,
+  isPunctuation,
+  marksOf,
+  patternOf,
+  type Punctuation,
+  type Token,
+} from '@/core/morse/table';
+
+// prettier-ignore
+const PUNCTUATION_NAMES = {
+  '.': 'fullStop', ',': 'comma', ':': 'colon', '?': 'question',
+  "'": 'apostrophe', '-': 'hyphen', '/': 'slash', '(': 'open', ')': 'close',
+  '"': 'quote', '=': 'equals', '+': 'plus', '@': 'at', '!': 'exclamation',
+} as const satisfies Record<Punctuation, string>;
+
+/** A token's name, since screen readers pass over bare punctuation. */
+export function spokenToken(t: TFunction, token: Token): string {
+  if (isPunctuation(token)) {
+    return t(`punctuationNames.${PUNCTUATION_NAMES[token]}`, { ns: 'chart' });
+  }
+  return isProsign(token)
+    ? t('prosign', { ns: 'chart', letters: token.slice(1, -1) })
+    : token;
+}
 
 /** A character's pattern in words, for screen readers. */
 export function spokenPattern(t: TFunction, char: Token): string {
@@ -9,8 +33,12 @@ export function spokenPattern(t: TFunction, char: Token): string {
     .join(' ');
 }
 
+/** In binary, 100 × 0.29 falls just short of 29. */
+const ROUNDING_SLACK = 1e-9;
+
+/** Rounds down, so that a score under the pass mark never reads as the mark. */
 export function percentText(t: TFunction, share: number): string {
-  return t('percent', { percent: Math.round(100 * share) });
+  return t('percent', { percent: Math.floor(100 * share + ROUNDING_SLACK) });
 }
 
 /** Kept, because making one takes milliseconds and i18next makes one a date. */

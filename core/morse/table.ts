@@ -37,6 +37,9 @@ const PATTERNS = {
 /** An entry of the table, as it is printed. A prosign is one token. */
 export type Token = keyof typeof PATTERNS;
 
+export type Punctuation = keyof typeof PUNCTUATION_PATTERNS;
+export type Prosign = keyof typeof PROSIGN_PATTERNS;
+
 export const LETTERS = Object.keys(LETTER_PATTERNS) as readonly Token[];
 export const DIGITS = Object.keys(DIGIT_PATTERNS) as readonly Token[];
 export const PUNCTUATION = Object.keys(
@@ -55,6 +58,14 @@ const BY_PATTERN = new Map(TOKENS.map((token) => [patternOf(token), token]));
 
 export function isToken(text: string): text is Token {
   return Object.hasOwn(PATTERNS, text);
+}
+
+export function isPunctuation(token: Token): token is Punctuation {
+  return Object.hasOwn(PUNCTUATION_PATTERNS, token);
+}
+
+export function isProsign(token: Token): token is Prosign {
+  return Object.hasOwn(PROSIGN_PATTERNS, token);
 }
 
 export function patternOf(token: Token): string {

@@ -1,3 +1,5 @@
+import type { InferOutput } from 'valibot';
+
 import { TONE_STYLES } from '@/core/tone/styles';
 
 import { choice, flag, ranged } from './fields';
@@ -15,8 +17,31 @@ export const OUTPUT_SETTINGS = {
   frequencyHz: ranged(OUTPUT_RANGES.frequencyHz),
   playbackWpm: ranged(OUTPUT_RANGES.playbackWpm),
   farnsworth: flag(false),
-  vibration: flag(true),
   volume: ranged(OUTPUT_RANGES.volume),
-  /** Whether the key itself sounds. Prompts and playback always do. */
+  /** The key's own sound and vibration. */
   keySound: flag(true),
+  vibration: flag(true),
+  /** Those of what the app plays: prompts, Playback and the Chart. */
+  playSound: flag(true),
+  playVibration: flag(false),
+  /** The lights serve both. */
+  screen: flag(false),
+  torch: flag(false),
+  /** The user has been told that the lights flash. */
+  flashAccepted: flag(false),
+  /** Looking for a torch puts it out, so one that was found is remembered. */
+  torchFound: flag(false),
 };
+
+export type OutputSettings = {
+  readonly [Name in keyof typeof OUTPUT_SETTINGS]: InferOutput<
+    (typeof OUTPUT_SETTINGS)[Name]
+  >;
+};
+
+/** The change that makes what the app plays audible again. */
+export function soundRestored({
+  volume,
+}: OutputSettings): Partial<OutputSettings> {
+  return { playSound: true, volume: volume || OUTPUT_RANGES.volume.initial };
+}

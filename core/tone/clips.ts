@@ -4,13 +4,15 @@ import { RAMP_MS } from './styles';
 
 /** One file's worth of tones, with their gaps rendered in. */
 export interface Clip {
+  /** Where the file begins in the timeline. Its spans count from there. */
+  readonly fromMs: number;
   readonly spans: readonly Span[];
   readonly totalMs: number;
 }
 
 /** Silence round a sound, since a speaker that is waking or closing clips. */
 export const LEAD_MS = 150;
-const TAIL_MS = 80;
+export const TAIL_MS = 80;
 
 /** Bounds a file at about 3 MB, however long the message. */
 export const LONGEST_CLIP_MS = 60_000;
@@ -38,7 +40,7 @@ function cutAfter(spans: readonly Span[], first: number): number {
 /** Splits a timeline into files, between words where it can. */
 export function clipsOf(spans: readonly Span[]): Clip[] {
   const clips: Clip[] = [];
-  let zeroMs = (spans[0]?.startMs ?? 0) - LEAD_MS;
+  let zeroMs = Math.min(0, (spans[0]?.startMs ?? 0) - LEAD_MS);
   for (let first = 0; first < spans.length;) {
     const cut = cutAfter(spans, first);
     const lastEndMs = endOf(spans[cut - 1]);
@@ -47,6 +49,7 @@ export function clipsOf(spans: readonly Span[]): Clip[] {
         ? (spans[cut].startMs - lastEndMs - HANDOVER_MS) / 2
         : TAIL_MS;
     clips.push({
+      fromMs: zeroMs,
       spans: spans
         .slice(first, cut)
         .map((span) => ({ ...span, startMs: span.startMs - zeroMs })),

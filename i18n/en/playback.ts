@@ -14,4 +14,26 @@ export const playback = {
   empty: 'No saved messages yet.',
   delete: 'Delete message',
   sources: { keyed: 'Keyed', typed: 'Typed', received: 'Received' },
+  outputs: {
+    sound: 'Sound',
+    vibration: 'Vibration',
+    screen: 'Screen',
+    torch: 'Torch',
+    tooFast: 'Too fast',
+    torchDark: 'Torch. Too fast: it stays dark above {{wpm}} WPM',
+  },
+  silence: {
+    volumeZero: 'The volume is at 0, so there is nothing to hear.',
+    allOff: 'Sound, vibration and light are all off.',
+    restore: 'Turn sound on',
+  },
+  flashWarning: {
+    title: 'The light will flash',
+    body: 'Flashing light can set off a seizure in people with photosensitive epilepsy. Leave it off if that may be you, or anyone who will see it.',
+    keep: 'Leave it off',
+    destroy: 'Turn it on',
+  },
+  torchTooFast:
+    'The torch signals only up to {{wpm}} WPM. Choose a slower speed.',
+  torchFailed: 'The torch is not available, so it was switched off.',
 } as const;

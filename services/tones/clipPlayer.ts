@@ -2,6 +2,7 @@ import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
 import { endOf } from '@/core/morse/timing';
 import { isQuietAt, type Clip } from '@/core/tone/clips';
+import { logError } from '@/services/errorLog';
 
 import { timersFrozen } from './timersFrozen';
 import type { Ending } from './toneSource';
@@ -12,6 +13,8 @@ const DRAIN_MS = 60;
 
 export interface ClipPlayer {
   play(): Promise<Ending>;
+  /** In the clip's timeline. Null until the file runs, and once it has ended. */
+  positionMs(): number | null;
   /** Ends the sound and frees the player. A second call can hurry the first. */
   close(withinMs: number): void;
 }
@@ -38,6 +41,7 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
   }
 
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    if (status.error) logError('tones.player', status.error);
     failed ||= Boolean(status.error);
     if (onceLoaded && (failed || player.isLoaded)) {
       onceLoaded();
@@ -84,11 +88,17 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
         if (failed) return finish('failed');
         try {
           player.play();
-        } catch {
+        } catch (error) {
+          logError('tones.start', error);
           // iOS refuses the audio session during a call.
           finish('interrupted');
         }
       }),
+
+    positionMs() {
+      const playedMs = end ? player.currentTime * 1000 : 0;
+      return playedMs > 0 ? clip.fromMs + playedMs : null;
+    },
 
     close(withinMs) {
       const closing = fadeMs < Infinity;

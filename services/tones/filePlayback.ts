@@ -1,14 +1,16 @@
 import type { Span } from '@/core/morse/timing';
 import { clipsOf, type Clip } from '@/core/tone/clips';
+import { logError } from '@/services/errorLog';
 
 import { enterPlaybackMode } from './audioSession';
 import { loadClip, type ClipPlayer } from './clipPlayer';
-import { openFileShelf } from './fileShelf';
 import { createToneCache, type ToneCache } from './toneCache';
+import { openToneFiles } from './toneFiles';
 import type { Ending, Sound } from './toneSource';
 
 export interface FilePlayback {
   readonly ending: Promise<Ending>;
+  positionMs(): number | null;
   stop(withinMs: number): void;
 }
 
@@ -21,7 +23,7 @@ export function playFiles(spans: readonly Span[], sound: Sound): FilePlayback {
   let next: ClipPlayer | undefined;
 
   function load(clip: Clip | undefined): ClipPlayer | undefined {
-    cache ??= createToneCache(openFileShelf());
+    cache ??= createToneCache(openToneFiles());
     return clip && loadClip(cache(clip, sound), clip, sound.volume);
   }
 
@@ -47,7 +49,10 @@ export function playFiles(spans: readonly Span[], sound: Sound): FilePlayback {
   }
 
   const ending = run()
-    .catch((): Ending => 'failed')
+    .catch((error): Ending => {
+      logError('tones.play', error);
+      return 'failed';
+    })
     .finally(() => stopped || stop(0));
-  return { ending, stop };
+  return { ending, positionMs: () => current?.positionMs() ?? null, stop };
 }

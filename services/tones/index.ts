@@ -22,6 +22,8 @@ export const tones: ToneSource = {
     return ending;
   },
 
+  positionMs: () => latest?.positionMs() ?? null,
+
   stop: () => latest?.stop(ENDS_WITHIN_MS.stop),
 
   wakeKey: wakeKeyTone,

@@ -17,6 +17,8 @@ export type Ending =
 export interface ToneSource {
   /** Plays tones whose timing is known. Never rejects. */
   play(spans: readonly Span[], sound: Sound): Promise<Ending>;
+  /** Where the sound is in the timeline given to `play`. Null until it runs. */
+  positionMs(): number | null;
   stop(): void;
   /** Readies the key's tone, or changes its sound. */
   wakeKey(sound: Sound): void;

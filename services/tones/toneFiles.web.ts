@@ -1,7 +1,7 @@
-import type { FileShelf } from './toneCache';
+import type { ToneFiles } from './toneCache';
 
 /** A browser has no cache folder, so tone files are blobs. */
-export function openFileShelf(): FileShelf {
+export function openToneFiles(): ToneFiles {
   return {
     write: (bytes) =>
       URL.createObjectURL(new Blob([bytes], { type: 'audio/wav' })),

@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileShelf } from './toneCache';
+import type { ToneFiles } from './toneCache';
 
 /** Tone files live in the cache folder, which the system may empty at any time. */
-export function openFileShelf(): FileShelf {
+export function openToneFiles(): ToneFiles {
   const folder = new Directory(Paths.cache, 'tones');
   // What an earlier run left is not counted toward the size limit, so it goes.
   if (folder.exists) folder.delete();
