@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 
 import { colour } from '@/theme';
 
-import { LessonResultScreen } from './LessonResultScreen';
-import { LessonScreen } from './LessonScreen';
+import { ExerciseScreen } from './ExerciseScreen';
+import { PathScreen } from './PathScreen';
 import { PlaybackScreen } from './PlaybackScreen';
+import { PracticeSetupScreen } from './PracticeSetupScreen';
+import { ProgressScreen } from './ProgressScreen';
+import { ResultScreen } from './ResultScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { TreeScreen } from './TreeScreen';
@@ -37,11 +40,14 @@ export function Navigation(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
+        <Stack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
+        <Stack.Screen name="Result" getComponent={() => ResultScreen} />
+        <Stack.Screen name="Path" getComponent={() => PathScreen} />
         <Stack.Screen
-          name="LessonResult"
-          getComponent={() => LessonResultScreen}
+          name="Practice"
+          getComponent={() => PracticeSetupScreen}
         />
+        <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
         <Stack.Screen name="Playback" getComponent={() => PlaybackScreen} />
         <Stack.Screen name="Tree" getComponent={() => TreeScreen} />
       </Stack.Navigator>

@@ -3,8 +3,11 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type StackRoutes = {
   Tabs: undefined;
-  Lesson: undefined;
-  LessonResult: undefined;
+  Exercise: undefined;
+  Result: undefined;
+  Path: undefined;
+  Practice: undefined;
+  Progress: undefined;
   Playback: undefined;
   Tree: { pattern: string };
 };

@@ -136,10 +136,12 @@ test('a prompt sounds whole, and its verdict compares true lengths with nothing 
   await button(page, 'Exit lesson').tap();
   await button(page, 'Leave').tap();
   await shows(page, 'Level 1 of 35');
+  const database = await readDatabase(page);
+  const [tables] = database.exec(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
   expect(
-    (await readDatabase(page)).exec(
-      'SELECT * FROM LessonSession, Progress, CharStat',
-    ),
+    tables.values.flatMap(([name]) => database.exec(`SELECT * FROM ${name}`)),
   ).toEqual([]);
 });
 

@@ -3,10 +3,14 @@ import { initReactI18next } from 'react-i18next';
 
 import { chart } from './en/chart';
 import { common } from './en/common';
+import { course } from './en/course';
+import { exercise } from './en/exercise';
 import { key } from './en/key';
 import { learn } from './en/learn';
-import { lesson } from './en/lesson';
+import { path } from './en/path';
 import { playback } from './en/playback';
+import { practice } from './en/practice';
+import { progress } from './en/progress';
 import { receive } from './en/receive';
 import { result } from './en/result';
 import { settings } from './en/settings';
@@ -14,7 +18,11 @@ import { settings } from './en/settings';
 const en = {
   common,
   learn,
-  lesson,
+  course,
+  path,
+  practice,
+  progress,
+  exercise,
   result,
   key,
   playback,

@@ -10,7 +10,7 @@ import {
   loadOlderMessages,
   loadSaved,
   resetCourse,
-  saveLesson,
+  saveSession,
   useSaved,
 } from './saved';
 
@@ -19,7 +19,7 @@ let repository;
 
 beforeEach(async () => {
   repository = createMemoryRepository();
-  await repository.saveLesson(finishLesson());
+  await repository.saveSession(finishLesson());
   for (let i = 0; i < 30; i++) await repository.addMessage(message(`${i}`));
   await loadSaved(repository);
   await new Promise(setImmediate);
@@ -28,7 +28,7 @@ beforeEach(async () => {
 
 it.each([
   ['saveSettings', () => changeSettings({ tier: 'fast' })],
-  ['saveLesson', () => saveLesson(finishLesson({ id: 'two' }))],
+  ['saveSession', () => saveSession(finishLesson({ id: 'two' }))],
   ['resetCourse', resetCourse],
   ['addMessage', () => addMessage(message('new'))],
   ['deleteMessage', () => deleteMessage('29')],

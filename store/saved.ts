@@ -1,10 +1,14 @@
 import { create } from 'zustand';
 
-import type { LessonRecord } from '@/core/course/outcome';
+import {
+  courseAfter,
+  NO_COURSE,
+  type Course,
+  type SessionRecord,
+} from '@/core/course/course';
 import type { SavedMessage } from '@/core/records/message';
-import { NO_PROGRESS } from '@/core/records/progress';
 import { INITIAL_SETTINGS, type Settings } from '@/core/records/settings';
-import type { Course, Repository } from '@/services/storage/repository';
+import type { Repository } from '@/services/storage/repository';
 
 import { showError, showNotice } from './notice';
 
@@ -20,7 +24,7 @@ const MESSAGES_PER_PAGE = 12;
 
 export const useSaved = create<Saved>(() => ({
   settings: INITIAL_SETTINGS,
-  course: { progress: NO_PROGRESS, stats: [], sessions: [], highestPlayed: 0 },
+  course: NO_COURSE,
   messages: null,
 }));
 
@@ -60,17 +64,16 @@ export async function changeSettings(change: Partial<Settings>): Promise<void> {
   }
 }
 
-function writeCourse(write: Promise<Course>): Promise<boolean> {
-  return written(write.then((course) => useSaved.setState({ course })));
-}
-
-export function saveLesson(record: LessonRecord): Promise<boolean> {
-  return writeCourse(repository.saveLesson(record));
+export async function saveSession(record: SessionRecord): Promise<boolean> {
+  if (!(await written(repository.saveSession(record)))) return false;
+  useSaved.setState(({ course }) => ({ course: courseAfter(course, record) }));
+  return true;
 }
 
 export async function resetCourse(): Promise<void> {
-  if (await writeCourse(repository.resetCourse()))
-    showNotice('notices.progressReset');
+  if (!(await written(repository.resetCourse()))) return;
+  useSaved.setState({ course: NO_COURSE });
+  showNotice('notices.progressReset');
 }
 
 async function readMessages(): Promise<void> {

@@ -13,7 +13,10 @@ export async function openSqlDatabase(bytes?: Uint8Array) {
     sqlite,
     /** Makes one statement fail: the next is 0. */
     failAt: (index) => void (countdown = index),
-    execAsync: (sql) => statement(() => void sqlite.exec(sql)),
+    async execAsync(script) {
+      for (const sql of script.split(';').filter((part) => part.trim()))
+        await statement(() => sqlite.exec(sql));
+    },
     runAsync: (sql, params) => statement(() => sqlite.run(sql, params)),
     getAllAsync: (sql, params) =>
       statement(() => {

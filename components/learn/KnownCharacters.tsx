@@ -2,27 +2,16 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/common/Icon';
+import { Icon } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { Row } from '@/components/common/Row';
 import { Tappable } from '@/components/common/Tappable';
-import { charactersAt } from '@/core/course/koch';
-import {
-  MASTERIES,
-  masteryOf,
-  statFor,
-  type Mastery,
-} from '@/core/course/mastery';
-import type { CharStat } from '@/core/records/progress';
+import { MASTERY_LOOKS } from '@/components/course/looks';
+import { charactersAt } from '@/core/course/curriculum';
+import { MASTERIES, masteryOf, statsIn } from '@/core/course/mastery';
+import type { CharStat } from '@/core/records/history';
 import type { Token } from '@/core/morse/table';
 import { colour, radius, size, space, wash } from '@/theme';
-
-const LOOKS: Readonly<Record<Mastery, { tint: string; icon: IconName }>> = {
-  new: { tint: colour.second, icon: 'ellipse-outline' },
-  weak: { tint: colour.wrong, icon: 'alert-circle' },
-  fair: { tint: colour.accent, icon: 'trending-up' },
-  strong: { tint: colour.earned, icon: 'star' },
-};
 
 interface Props {
   readonly level: number;
@@ -30,25 +19,26 @@ interface Props {
   readonly onHear: (char: Token) => void;
 }
 
-/** The level's characters, tinted by how well each is known. */
+/** The level's characters, tinted by how well each is read by ear. */
 export const KnownCharacters = memo(function KnownCharacters({
   level,
   stats,
   onHear,
 }: Props): ReactElement {
-  const { t } = useTranslation('learn');
+  const { t } = useTranslation(['learn', 'course']);
+  const reading = statsIn(stats, 'read');
   return (
     <>
       <Row wraps>
         {charactersAt(level).map((char) => {
-          const mastery = masteryOf(statFor(stats, char));
-          const { tint, icon } = LOOKS[mastery];
+          const mastery = masteryOf(reading.get(char));
+          const { tint, icon } = MASTERY_LOOKS[mastery];
           return (
             <Tappable
               key={char}
               aria-label={t('hearKnown', {
                 char,
-                mastery: t(`mastery.${mastery}`),
+                mastery: t(`course:mastery.${mastery}`),
               })}
               onPress={() => onHear(char)}
               style={[
@@ -68,12 +58,12 @@ export const KnownCharacters = memo(function KnownCharacters({
         {MASTERIES.map((mastery) => (
           <View key={mastery} style={styles.entry}>
             <Icon
-              name={LOOKS[mastery].icon}
-              tint={LOOKS[mastery].tint}
+              name={MASTERY_LOOKS[mastery].icon}
+              tint={MASTERY_LOOKS[mastery].tint}
               size={12}
             />
             <Label kind="caption" tint={colour.quiet}>
-              {t(`mastery.${mastery}`)}
+              {t(`course:mastery.${mastery}`)}
             </Label>
           </View>
         ))}

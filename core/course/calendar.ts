@@ -21,6 +21,15 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** From 0 for Monday to 6 for Sunday. */
+export function weekdayOf(date: LocalDate): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
 export function msUntilMidnight(moment: Date): number {
   const midnight = new Date(moment);
   midnight.setHours(24, 0, 0, 0);

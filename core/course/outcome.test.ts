@@ -1,4 +1,6 @@
-import { answersWith, finishLesson } from '@/test/lessons';
+import { after, answer, answersWith, finishLesson } from '@/test/lessons';
+
+import { bestAt, NO_COURSE } from './course';
 
 it.each([
   [1, 210, 2, 'unlocked'],
@@ -19,7 +21,7 @@ it.each([
 it('counts a replayed prompt for accuracy, bonus and unlock, but not for XP', () => {
   const answers = answersWith().map((answer, index) => ({
     ...answer,
-    replayed: index < 5,
+    helped: index < 5,
   }));
   expect(finishLesson({ answers })).toMatchObject({
     session: { xp: 170, accuracy: 1 },
@@ -34,10 +36,10 @@ it('pays for a level passed again, but skips none', () => {
   });
 });
 
-it('completes the course at level 35, with the bonus', () => {
+it('unlocks every character at level 35, with the bonus', () => {
   expect(finishLesson({ before: { level: 35 } })).toMatchObject({
     progress: { level: 35, totalXp: 220 },
-    standing: 'courseComplete',
+    standing: 'allUnlocked',
   });
 });
 
@@ -53,6 +55,8 @@ it('belongs to the day on which it ends', () => {
   });
   expect(outcome).toMatchObject({
     progress: { streak: 4, lastActiveDate: '2027-01-06' },
+    session: { endedAt: endedAt.toISOString() },
+    day: { date: '2027-01-06' },
     streakGrew: true,
   });
 });
@@ -70,7 +74,9 @@ it('raises the level even when the clock went backwards', () => {
 it('lists the errors and adds to each character’s totals', () => {
   const outcome = finishLesson({
     wrong: 3,
-    stats: [{ char: 'K', attempts: 5, correct: 4, lastSeen: '' }],
+    course: after(NO_COURSE, {
+      answers: [...'KKKKM'].map((given) => answer('K', given)),
+    }),
   });
   expect(outcome.session.errors).toEqual({ K: 2, M: 1 });
   expect(outcome.stats).toMatchObject([
@@ -78,3 +84,42 @@ it('lists the errors and adds to each character’s totals', () => {
     { char: 'M', attempts: 10, correct: 9 },
   ]);
 });
+
+it.each(['listen', 'send', 'copyWords', 'sendWords'])(
+  'counts %s for XP, the streak and its medal, but not for the level',
+  (kind) => {
+    expect(finishLesson({ kind, wrong: 1 })).toMatchObject({
+      session: { kind, xp: 210 },
+      progress: { level: 1, streak: 1 },
+      best: { level: 1, kind, accuracy: 0.95 },
+      standing: 'passed',
+    });
+  },
+);
+
+it('keeps the best result as the medal, and gives Practice none', () => {
+  const kind = 'listen';
+  const course = after(
+    NO_COURSE,
+    { kind, wrong: 4 },
+    { kind, wrong: 9 },
+    { kind, picked: ['K', 'M'] },
+  );
+  expect(bestAt(course, 1, kind)).toBe(0.8);
+});
+
+it.each([
+  [[answer('PARIS'), answer('CQ DE K', 'CQDEM')], 9, 200],
+  [[answer('PARIS', 'PRIS'), answer('MORSE', 'MORSES')], 8, 160],
+  [[answer('PARIS'), answer('MORSE', 'KKKKKKKKKKKK')], 5, 100],
+  [[answer('PARIS'), answer('MORSE', 'MORSE', { helped: true })], 10, 120],
+])(
+  'scores Words by edit distance, as a share of 200 XP (%#)',
+  (answers, correct, xp) => {
+    expect(finishLesson({ kind: 'copyWords', answers }).session).toMatchObject({
+      prompts: 10,
+      correct,
+      xp,
+    });
+  },
+);

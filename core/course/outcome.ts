@@ -1,79 +1,85 @@
-import type {
-  CharStat,
-  LessonSession,
-  Progress,
-} from '@/core/records/progress';
+import type { Token } from '@/core/morse/table';
 
 import { localDateOf } from './calendar';
-import { LAST_LEVEL } from './koch';
-import { statFor } from './mastery';
-import { passes, scoreOf, type Answer } from './scoring';
+import { statsAfter } from './charStats';
+import { bestAt, type Course, type SessionRecord } from './course';
+import { LAST_LEVEL } from './curriculum';
+import { masteryOf, statsIn } from './mastery';
+import { FORMS, type Plan } from './plan';
+import { attemptsOf, passes, scoreOf, type Answer } from './scoring';
 import { creditDay, streakOn } from './streak';
 
-/** Everything that a finished lesson writes, as one unit. */
-export interface LessonRecord {
-  readonly session: LessonSession;
-  readonly progress: Progress;
-  /** The new totals of the characters that were asked. */
-  readonly stats: readonly CharStat[];
-}
+type Standing =
+  'failed' | 'passed' | 'unlocked' | 'passedAgain' | 'allUnlocked';
 
-export type Standing = 'failed' | 'unlocked' | 'passedAgain' | 'courseComplete';
-
-export interface Outcome extends LessonRecord {
+export interface Outcome extends SessionRecord {
+  readonly plan: Plan;
   readonly standing: Standing;
   readonly streakGrew: boolean;
+  /** The characters that this exercise made Strong. */
+  readonly mastered: readonly Token[];
 }
 
-interface PlayedLesson {
+interface Played {
   readonly id: string;
+  readonly plan: Plan;
   readonly startedAt: Date;
   readonly endedAt: Date;
-  readonly level: number;
+  readonly overallWpm: number;
   readonly answers: readonly Answer[];
 }
 
-function standingOf(passed: boolean, level: number, reached: number): Standing {
+function standingOf(passed: boolean, plan: Plan, reached: number): Standing {
   if (!passed) return 'failed';
-  if (level === LAST_LEVEL) return 'courseComplete';
-  return level < reached ? 'passedAgain' : 'unlocked';
+  if (plan.kind !== 'lesson') return 'passed';
+  if (plan.level === LAST_LEVEL) return 'allUnlocked';
+  return plan.level < reached ? 'passedAgain' : 'unlocked';
 }
 
-function statsAfter(
-  { answers, endedAt }: PlayedLesson,
-  before: readonly CharStat[],
-): CharStat[] {
-  return [...new Set(answers.map(({ char }) => char))].map((char) => {
-    const score = scoreOf(answers.filter((answer) => answer.char === char));
-    const old = statFor(before, char);
-    return {
-      char,
-      attempts: (old?.attempts ?? 0) + score.prompts,
-      correct: (old?.correct ?? 0) + score.correct,
-      lastSeen: endedAt.toISOString(),
-    };
-  });
-}
-
-/** A lesson belongs to the local day on which it ends. */
-export function outcomeOf(
-  lesson: PlayedLesson,
-  before: Progress,
-  stats: readonly CharStat[],
-): Outcome {
-  const { id, level, startedAt } = lesson;
-  const score = scoreOf(lesson.answers);
-  const today = localDateOf(lesson.endedAt);
-  const standing = standingOf(passes(score.accuracy), level, before.level);
+/** An exercise belongs to the local day on which it ends. */
+export function outcomeOf(played: Played, course: Course): Outcome {
+  const { id, plan, startedAt, endedAt, answers } = played;
+  const { kind, level } = plan;
+  const { skill } = FORMS[kind];
+  const practice = plan.picked !== undefined;
+  const score = scoreOf(answers);
+  const today = localDateOf(endedAt);
+  const reached = course.progress.level;
+  const standing = standingOf(passes(score.accuracy), plan, reached);
   const progress = {
-    ...creditDay(before, today, score.xp),
-    level: standing === 'unlocked' ? level + 1 : before.level,
+    ...creditDay(course.progress, today, score.xp),
+    level: standing === 'unlocked' ? level + 1 : reached,
   };
+  const attempts = attemptsOf(answers, skill);
+  const before = statsIn(course.stats, skill);
+  const stats = [...statsAfter(before, attempts, endedAt).values()].filter(
+    (stat) => stat !== before.get(stat.char),
+  );
+  const isBest =
+    !practice && score.accuracy > (bestAt(course, level, kind) ?? -1);
+  const earlierToday = course.days.find(({ date }) => date === today);
   return {
-    session: { id, startedAt: startedAt.toISOString(), level, ...score },
+    session: {
+      id,
+      kind,
+      practice,
+      startedAt: startedAt.toISOString(),
+      endedAt: endedAt.toISOString(),
+      level,
+      ...score,
+      overallWpm: kind === 'copyWords' ? played.overallWpm : null,
+    },
+    attempts,
     progress,
-    stats: statsAfter(lesson, stats),
+    stats,
+    best: isBest ? { level, kind, accuracy: score.accuracy } : null,
+    day: { date: today, sessions: (earlierToday?.sessions ?? 0) + 1 },
+    plan,
     standing,
-    streakGrew: progress.streak > streakOn(before, today),
+    streakGrew: progress.streak > streakOn(course.progress, today),
+    mastered: stats
+      .filter((stat) => skill !== 'echo' && masteryOf(stat) === 'strong')
+      .map(({ char }) => char)
+      .filter((token) => masteryOf(before.get(token)) !== 'strong'),
   };
 }

@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import { isLocalDate, type LocalDate } from '@/core/course/calendar';
+import { TOKENS, type Token } from '@/core/morse/table';
+
 import { within, type Range } from './range';
 
 /** A field that mends itself: whatever was stored, it gives a usable value. */
@@ -36,3 +39,15 @@ export function flag(initial: boolean): Field<boolean> {
 export function orNull<Value>(field: Field<Value>): Field<Value | null> {
   return v.fallback(v.nullish(field, null), null);
 }
+
+/** From 0 to 1, and never rounded: 43 of 48 is not a pass. */
+export const share: Field<number> = v.fallback(
+  v.pipe(v.number(), v.toMinValue(0), v.toMaxValue(1)),
+  0,
+);
+
+/** Has no fallback: a record that is keyed by a broken token is refused. */
+export const token: Field<Token> = v.picklist(TOKENS);
+
+/** Has no fallback either. */
+export const localDate: Field<LocalDate> = v.custom<LocalDate>(isLocalDate);

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { SENSITIVITY } from '@/core/decoder/sensitivity';
 
+import { COURSE_SETTINGS } from './courseSettings';
 import { ranged } from './fields';
 import { KEY_SETTINGS } from './keySettings';
 import { OUTPUT_RANGES, OUTPUT_SETTINGS } from './outputSettings';
@@ -15,6 +16,7 @@ export const SETTING_RANGES = {
 export const SettingsSchema = v.object({
   ...OUTPUT_SETTINGS,
   ...KEY_SETTINGS,
+  ...COURSE_SETTINGS,
   sensitivity: ranged(SETTING_RANGES.sensitivity),
 });
 

@@ -32,7 +32,7 @@ export const button = (page: Page, name: string | RegExp) =>
 
 export async function openApp(page: Page, tab?: string) {
   await page.goto('/');
-  await expect(page.getByText('Recent lessons')).toBeVisible();
+  await expect(page.getByText('Recent sessions')).toBeVisible();
   if (tab) await openTab(page, tab);
 }
 

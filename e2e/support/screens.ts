@@ -6,12 +6,56 @@ import { fingerOnKey } from './finger';
 import { button, expect, openApp, openTab } from './fixtures';
 import { editDatabase, writeDatabaseFile } from './storage';
 
+async function visitCourse(page: Page, tap, stop) {
+  const press = (id) => page.getByTestId(id).dispatchEvent('click');
+  const leave = async () => {
+    await tap('Exit exercise');
+    await tap('Leave');
+  };
+  await press('start-listen');
+  await stop('Listen');
+  // In this mode verdicts wait.
+  await page.getByRole('switch', { name: 'Screen reader mode' }).tap();
+  await stop('a notice in an exercise');
+  await expect(page.getByTestId('notice')).toHaveCount(0);
+  await press('answer-Q');
+  await stop('Listen verdict');
+  await leave();
+  await press('start-words');
+  await stop('Words');
+  for (const char of 'MORSE') await press(`answer-${char}`);
+  await tap('Done');
+  await stop('Words verdict');
+  await leave();
+  for (const id of ['start-send', 'start-send-words']) {
+    await press(id);
+    await tap('Show me');
+    await tap('Dot');
+    await stop(id);
+    await leave();
+  }
+  for (const place of ['Path', 'Progress']) {
+    await tap(place);
+    await stop(place);
+    await tap('Back');
+  }
+  await tap('Practice');
+  await tap('Add Prosigns');
+  await stop('Practice');
+  await tap('Start practice');
+  await stop('Listen with prosigns');
+  await press('answer-<SOS>');
+  await stop('a prosign’s verdict');
+  await leave();
+  await tap('Back');
+}
+
 /** Walks through every screen and dialog, well filled, and looks at each. */
 export async function visitScreens(
   page: Page,
   look: (name: string) => Promise<void>,
 ) {
-  const tap = (name) => button(page, name).tap();
+  const tap = (name) => button(page, name).dispatchEvent('click');
   const stop = async (name) => {
     await page.waitForTimeout(700);
     await look(name);
@@ -46,6 +90,8 @@ export async function visitScreens(
   await expect(button(page, 'Continue')).toBeEnabled();
   await stop('result');
   await tap('Continue');
+
+  await visitCourse(page, tap, stop);
 
   await openTab(page, 'key');
   await stop('Key with buttons');

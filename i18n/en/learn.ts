@@ -1,16 +1,17 @@
 export const learn = {
   level: 'Level {{level}} of {{last}}',
   characters: 'Characters {{characters}}',
-  courseProgress: 'Course progress',
+  lastPassed: 'Level {{last}} passed',
+  courseProgress: 'Levels passed',
   streak: 'Day streak',
   totalXp: 'Total XP',
   xpToday: 'XP today',
   start: 'Start lesson',
-  known: 'Your characters',
+  places: { Path: 'Path', Practice: 'Practice', Progress: 'Progress' },
+  known: 'Your characters, by ear',
   hearKnown: 'Hear {{char}}, {{mastery}}',
-  mastery: { new: 'New', weak: 'Weak', fair: 'Fair', strong: 'Strong' },
-  recent: 'Recent lessons',
+  recent: 'Recent sessions',
   firstLesson: 'Your first lesson takes about 3 minutes.',
   howItWorks:
-    'Turn your sound on. You hear a character and key it back. Score 90% to add the next one.',
+    'Turn your sound on. A Lesson plays a character for you to key back, and 90% adds the next one. Listen, Send and Words teach you to read and send them. If you know Morse already, start in Practice.',
 } as const;

@@ -12,15 +12,22 @@ export const result = {
       title: 'Passed again',
       body: 'Level {{level}} is waiting for you.',
     },
-    courseComplete: {
-      title: 'Course complete',
-      body: 'You know every letter and digit. Lessons go on, to keep them fresh.',
+    passed: {
+      title: 'Well done',
+      body: 'That is {{pass}} or more, with its bonus.',
     },
     failed: {
       title: 'Keep practising',
-      body: 'A lesson is passed at {{pass}}.',
+      body: 'The pass mark is {{pass}}.',
     },
   },
+  masteredTitle: 'Now Strong',
+  faster: {
+    title: 'Ready for more speed',
+    body: 'You have passed twice at {{wpm}} WPM.',
+    action: 'Go to {{wpm}} WPM',
+  },
+  speedTitle: 'Speed from now on',
   missedTitle: 'Missed: tap to hear',
   missed: '{{times}}× missed',
   continue: 'Continue',
@@ -29,7 +36,7 @@ export const result = {
   saveAgain: 'Save again',
   leave: {
     title: 'Leave without saving?',
-    body: 'This lesson will not count.',
+    body: 'This exercise will not count.',
     keep: 'Stay',
     destroy: 'Leave',
   },

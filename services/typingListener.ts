@@ -1,0 +1,6 @@
+export interface TypingListener {
+  /** Returns whether the key was of use. */
+  character(text: string): boolean;
+  backspace(): void;
+  enter(): void;
+}
