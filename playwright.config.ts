@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/chromium';
 
+const SOAK = '**/*.soak.spec.ts';
+
 export default defineConfig({
   testDir: 'e2e',
   timeout: 180_000,
@@ -11,6 +13,10 @@ export default defineConfig({
   // Sound is recorded in real time, so the tests must not starve each other.
   workers: '50%',
   reporter: 'list',
+  projects: [
+    { name: 'quick', testIgnore: SOAK },
+    { name: 'soak', testMatch: SOAK },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -34,22 +34,31 @@ function tally<Report>(
   return { passed, failed: succeeded ? failed : Math.max(1, failed) };
 }
 
+/** The long real-time runs, in place of everything else. */
+const soak = process.argv.includes('--soak');
+
 installChromiumIfMissing();
 buildWeb();
 
-const unit = tally<JestReport>(
-  (file) => runTool('jest', ['--ci', '--json', `--outputFile=${file}`]),
-  ({ numTotalTests, numPassedTests, numRuntimeErrorTestSuites }) => ({
-    passed: numPassedTests,
-    failed: numTotalTests - numPassedTests + numRuntimeErrorTestSuites,
-  }),
-);
+const unit = soak
+  ? { passed: 0, failed: 0 }
+  : tally<JestReport>(
+      (file) => runTool('jest', ['--ci', '--json', `--outputFile=${file}`]),
+      ({ numTotalTests, numPassedTests, numRuntimeErrorTestSuites }) => ({
+        passed: numPassedTests,
+        failed: numTotalTests - numPassedTests + numRuntimeErrorTestSuites,
+      }),
+    );
 
 const browser = tally<JSONReport>(
   (file) =>
-    runTool('playwright', ['test', '--reporter=list,json'], {
-      PLAYWRIGHT_JSON_OUTPUT_FILE: file,
-    }),
+    runTool(
+      'playwright',
+      ['test', `--project=${soak ? 'soak' : 'quick'}`, '--reporter=list,json'],
+      {
+        PLAYWRIGHT_JSON_OUTPUT_FILE: file,
+      },
+    ),
   ({ stats }) => ({
     passed: stats.expected,
     failed: stats.unexpected + stats.flaky + stats.skipped,
