@@ -8,6 +8,7 @@ import { GlowHeader } from '@/components/common/GlowHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { Page } from '@/components/common/Page';
 import { patternOf, type Token } from '@/core/morse/table';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { usePlayer } from '@/hooks/usePlayer';
 
 import { useStack } from './routes';
@@ -17,6 +18,7 @@ export function ChartScreen(): ReactElement {
   const { t } = useTranslation('chart');
   const [chosen, setChosen] = useState<Token | null>(null);
   const { playChar } = usePlayer();
+  const painted = useAfterFirstFrame();
   const pattern = chosen ? patternOf(chosen) : '';
   const choose = useCallback(
     (char: Token) => {
@@ -40,7 +42,7 @@ export function ChartScreen(): ReactElement {
       <View style={{ height: '26%' }}>
         <CodeTree pattern={pattern} />
       </View>
-      <CharGrid chosen={chosen} onChoose={choose} />
+      <CharGrid chosen={chosen} onChoose={choose} whole={painted} />
     </Page>
   );
 }

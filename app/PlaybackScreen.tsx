@@ -3,26 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { GlowHeader } from '@/components/common/GlowHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { Page } from '@/components/common/Page';
-import { Row, stretch } from '@/components/common/Row';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { SliderCard } from '@/components/common/SliderCard';
 import { SwitchCard } from '@/components/common/SwitchCard';
 import { ToneStyleCard } from '@/components/common/ToneStyleCard';
-import { CodePreview } from '@/components/playback/CodePreview';
-import { MessageField } from '@/components/playback/MessageField';
 import { MessageRow } from '@/components/playback/MessageRow';
 import type { SavedMessage } from '@/core/records/message';
 import { SETTING_RANGES } from '@/core/records/settings';
-import { saveText } from '@/hooks/textActions';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
-import { usePlayback } from '@/hooks/usePlayback';
-import { loadDraft, typeDraft, useDraft } from '@/store/draft';
+import { loadDraft } from '@/store/draft';
 import {
   changeSettings,
   deleteMessage,
@@ -31,60 +25,15 @@ import {
 } from '@/store/saved';
 import { colour, space } from '@/theme';
 
+import { PlaybackComposer } from './PlaybackComposer';
 import { useStack } from './routes';
-
-function Composer(): ReactElement {
-  const { t } = useTranslation(['playback', 'common']);
-  const { text, replaced } = useDraft();
-  const { length, glyphs, playable, playing, play, stop } = usePlayback();
-  return (
-    <Card>
-      <MessageField text={text} length={length} onChange={typeDraft} />
-      {replaced !== null && (
-        <Button
-          small
-          look="quiet"
-          icon="arrow-undo"
-          label={t('restore')}
-          onPress={() => typeDraft(replaced)}
-        />
-      )}
-      <CodePreview glyphs={glyphs} />
-      <Row>
-        <Button
-          icon="play"
-          label={t('play')}
-          disabled={!playable}
-          onPress={play}
-          style={stretch}
-        />
-        <Button
-          look="secondary"
-          icon="stop"
-          label={t('stop')}
-          disabled={!playing}
-          onPress={stop}
-          style={stretch}
-        />
-      </Row>
-      <Button
-        small
-        look="quiet"
-        icon="bookmark-outline"
-        label={t('common:saveMessage')}
-        disabled={glyphs.length === 0}
-        onPress={() => saveText(text, 'typed')}
-      />
-    </Card>
-  );
-}
 
 function Controls(): ReactElement {
   const { t } = useTranslation(['playback', 'common']);
   const settings = useSaved((saved) => saved.settings);
   return (
     <View style={styles.spaced}>
-      <Composer />
+      <PlaybackComposer />
       <SliderCard
         title={t('speed')}
         range={SETTING_RANGES.playbackWpm}

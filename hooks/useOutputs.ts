@@ -14,7 +14,7 @@ import {
 } from '@/core/outputs/outputs';
 import { findTorch } from '@/services/outputs/torch';
 import { canVibrate } from '@/services/outputs/vibration';
-import { showNotice } from '@/store/notice';
+import { showError, showNotice } from '@/store/notice';
 import { hideSilenceNotice, restoreSound } from '@/store/outputs';
 import { changeSettings, useSaved } from '@/store/saved';
 
@@ -51,6 +51,7 @@ export function useOutputs(use: OutputUse, wpm: number): OutputControls {
       screen: true,
       torch: torchFound,
     };
+    const offered = OUTPUTS.filter((output) => has[output]);
 
     function toggle(output: Output): void {
       const lights = !on[output] && (output === 'screen' || output === 'torch');
@@ -59,6 +60,9 @@ export function useOutputs(use: OutputUse, wpm: number): OutputControls {
       }
       hideSilenceNotice();
       void changeSettings(switchOutput(output, !on[output], use));
+      // An exercise says so itself, since it has to wait.
+      const last = offered.every((other) => on[other] === (other === output));
+      if (last && use !== 'exercise') showError('playback:silence.allOff');
       const slowsDown = use !== 'key' && !audible(useSaved.getState().settings);
       if (lights && output === 'torch' && tooFast && !slowsDown) {
         showNotice('playback:torchTooFast', { values: { wpm: TOP_WPM.torch } });
@@ -66,7 +70,7 @@ export function useOutputs(use: OutputUse, wpm: number): OutputControls {
     }
 
     return {
-      offered: OUTPUTS.filter((output) => has[output]),
+      offered,
       on,
       torchTooFast: on.torch && tooFast,
       silence,

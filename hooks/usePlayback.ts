@@ -1,19 +1,28 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import { signsOf } from '@/core/morse/signs';
-import { FARNSWORTH_WPM, messageSpans, paceAt } from '@/core/morse/timing';
-import { glyphsOf, playableText, type Glyph } from '@/core/morse/typedText';
-import { MESSAGE_LIMIT, messageLength } from '@/core/records/message';
+import { codeOf, glyphOfEachMark } from '@/core/morse/glyphs';
+import { readMessage, type Message } from '@/core/morse/message';
+import {
+  codeSpans,
+  FARNSWORTH_WPM,
+  lengthOf,
+  paceAt,
+} from '@/core/morse/timing';
+import { audible, fastestWpm } from '@/core/outputs/outputs';
+import { HANDOVER_MS, TAIL_MS } from '@/core/tone/clips';
 import { useDraft } from '@/store/draft';
+import { rewindPlayhead, usePlayhead } from '@/store/playhead';
 import { useSaved } from '@/store/saved';
 
 import { usePlayer } from './usePlayer';
 import { useStayAwake } from './useStayAwake';
 
 interface Playback {
-  readonly length: number;
-  readonly glyphs: readonly Glyph[];
-  readonly playable: boolean;
+  readonly message: Message;
+  /** The slider's speed, or the highest that the outputs in use can show. */
+  readonly wpm: number;
+  /** Zero when there is nothing to play. */
+  readonly totalMs: number;
   readonly playing: boolean;
   play(): void;
   stop(): void;
@@ -21,30 +30,42 @@ interface Playback {
 
 export function usePlayback(): Playback {
   const text = useDraft((draft) => draft.text);
-  const { playbackWpm, farnsworth, toneStyle } = useSaved(
-    (saved) => saved.settings,
-  );
-  const player = usePlayer();
-  const { length, glyphs, sent } = useMemo(() => {
-    const length = messageLength(text);
-    const glyphs = length > MESSAGE_LIMIT ? [] : glyphsOf(text);
-    return { length, glyphs, sent: playableText(glyphs) };
-  }, [text]);
+  const settings = useSaved((saved) => saved.settings);
+  const { farnsworth, toneStyle } = settings;
+  const wpm = Math.min(settings.playbackWpm, fastestWpm(settings));
+  const heard = audible(settings);
+  const { playing, stop, ...player } = usePlayer();
 
-  const play = (): void =>
-    void player.play(
-      messageSpans(
-        signsOf(sent),
-        paceAt(playbackWpm, farnsworth ? FARNSWORTH_WPM : playbackWpm),
-      ),
-      playbackWpm,
+  const message = useMemo(() => readMessage(text), [text]);
+  const { code, pace, totalMs } = useMemo(() => {
+    const code = codeOf(message.glyphs);
+    const pace = paceAt(wpm, farnsworth ? FARNSWORTH_WPM : wpm);
+    return { code, pace, totalMs: lengthOf(codeSpans(code, pace)) };
+  }, [message, wpm, farnsworth]);
+
+  async function playAfter(pauseMs: number): Promise<void> {
+    const glyphs = glyphOfEachMark(message.glyphs);
+    const ending = await player.play(
+      codeSpans(code, pace, pauseMs),
+      wpm,
+      (mark, atMs) =>
+        usePlayhead.setState({
+          glyph: glyphs[mark],
+          leftMs: Math.max(0, pauseMs + totalMs - atMs),
+        }),
     );
+    rewindPlayhead();
+    if (ending === 'finished' && useDraft.getState().repeat) {
+      void playAfter(pace.wordGapMs - TAIL_MS - HANDOVER_MS);
+    }
+  }
+  const play = (): void => void playAfter(0);
 
   // A new speed or sound is heard at once, from the start of the message.
-  const restart = useEffectEvent(() => player.playing && play());
-  useEffect(() => void restart(), [playbackWpm, farnsworth, toneStyle]);
-  useStayAwake(player.playing);
+  const restart = useEffectEvent(() => playing && play());
+  useEffect(() => void restart(), [wpm, farnsworth, toneStyle, heard]);
+  useEffect(() => stop, [text, stop]);
+  useStayAwake(playing);
 
-  const { playing, stop } = player;
-  return { length, glyphs, playable: sent !== '', playing, play, stop };
+  return { message, wpm, totalMs, playing, play, stop };
 }

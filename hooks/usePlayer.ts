@@ -4,9 +4,15 @@ import { useEffect, useMemo, useState } from 'react';
 import { TIER_WPM } from '@/core/keying/tiers';
 import type { Token } from '@/core/morse/table';
 import { messageSpans, paceAt, type Span } from '@/core/morse/timing';
-import { fastestWpm, outputsFor, silenceOf } from '@/core/outputs/outputs';
+import {
+  fastestWpm,
+  outputsFor,
+  silenceOf,
+  type Outputs,
+} from '@/core/outputs/outputs';
 import type { Settings } from '@/core/records/settings';
 import { playSignal, type Signal } from '@/services/outputs';
+import type { OnProgress } from '@/services/outputs/timeline';
 import type { Ending } from '@/services/tones/toneSource';
 import { showError } from '@/store/notice';
 import { hideSilenceNotice, showSilenceNotice } from '@/store/outputs';
@@ -17,12 +23,12 @@ import { useForeground } from './useForeground';
 interface Transport {
   /**
    * Signals on every output that is on. `wpm` is the speed of the characters,
-   * which limits the light. `onMark` is told each span's index as it begins.
+   * which limits the light.
    */
   play(
     spans: readonly Span[],
     wpm: number,
-    onMark?: (index: number) => void,
+    onProgress?: OnProgress,
   ): Promise<Ending>;
   /** Signals one character at the tier's speed, or as near as can be shown. */
   playChar(token: Token): Promise<Ending>;
@@ -36,27 +42,29 @@ interface Player extends Transport {
 }
 
 const PREVIEW_TOKEN = 'K';
-const SOUND_ALONE = {
+
+const savedSettings = (): Settings => useSaved.getState().settings;
+
+const soundAlone = (): Settings => ({
+  ...savedSettings(),
   playSound: true,
   playVibration: false,
   screen: false,
   torch: false,
-} as const;
-
-const currentSettings = (): Settings => useSaved.getState().settings;
+});
 
 function createTransport(setPlaying: (playing: boolean) => void): Transport {
   let latest: Signal | null = null;
 
   async function start(
-    settings: Settings,
-    ...[spans, wpm, onMark]: Parameters<Transport['play']>
+    settings: () => Settings,
+    ...[spans, wpm, onProgress]: Parameters<Transport['play']>
   ): Promise<Ending> {
-    const silence = silenceOf(settings);
+    const silence = silenceOf(settings());
     if (silence) showSilenceNotice(silence);
     else hideSilenceNotice();
-    const outputs = outputsFor(settings, 'playback', wpm);
-    const signal = playSignal(spans, outputs, settings, onMark);
+    const outputs = (): Outputs => outputsFor(settings(), 'playback', wpm);
+    const signal = playSignal(spans, outputs, settings(), onProgress);
     latest = signal;
     setPlaying(true);
     const ending = await signal.ending;
@@ -65,16 +73,15 @@ function createTransport(setPlaying: (playing: boolean) => void): Transport {
     return ending;
   }
 
-  function startToken(settings: Settings, token: Token): Promise<Ending> {
-    const wpm = Math.min(TIER_WPM[settings.tier], fastestWpm(settings));
+  function startToken(settings: () => Settings, token: Token): Promise<Ending> {
+    const wpm = Math.min(TIER_WPM[settings().tier], fastestWpm(settings()));
     return start(settings, messageSpans([token], paceAt(wpm)), wpm);
   }
 
   return {
-    play: (...signal) => start(currentSettings(), ...signal),
-    playChar: (token) => startToken(currentSettings(), token),
-    preview: () =>
-      void startToken({ ...currentSettings(), ...SOUND_ALONE }, PREVIEW_TOKEN),
+    play: (...signal) => start(savedSettings, ...signal),
+    playChar: (token) => startToken(savedSettings, token),
+    preview: () => void startToken(soundAlone, PREVIEW_TOKEN),
     stop: () => latest?.stop(),
   };
 }

@@ -59,6 +59,7 @@ export const colour = {
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radius = {
+  mark: 8,
   toggle: 12,
   control: 16,
   key: 18,

@@ -6,13 +6,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { UNKNOWN_MARK } from '@/core/morse/signs';
 import { tokenOf } from '@/core/morse/table';
-import { pathOf, TREE_NODES } from '@/core/morse/tree';
+import { LETTER_NODES, pathOf, TREE_NODES } from '@/core/morse/tree';
 import { colour, glow } from '@/theme';
 
 import { TreeLayer } from './TreeLayer';
 import { layOutTree, type Point, type TreeLayout } from './treeLayout';
+import { spokenToken } from './wording';
 
 const GLIDE_MS = 110;
 
@@ -36,12 +36,14 @@ export const CodeTree = memo(function CodeTree({
 }): ReactElement {
   const { t } = useTranslation();
   const [layout, setLayout] = useState<TreeLayout | null>(null);
-  const { nodes, leftTree } = useMemo(() => pathOf(pattern), [pattern]);
-  const char = tokenOf(pattern);
-  const label = t(
-    pattern === '' ? 'tree' : char === null ? 'treeOff' : 'treeAt',
-    { char: char ?? UNKNOWN_MARK },
+  const { nodes, hidesDigits, deadEnd } = useMemo(
+    () => pathOf(pattern),
+    [pattern],
   );
+  const token = tokenOf(pattern);
+  const label = token
+    ? t('treeAt', { char: spokenToken(t, token) })
+    : t(pattern === '' ? 'tree' : 'treeOff');
   return (
     <View
       accessible
@@ -53,7 +55,12 @@ export const CodeTree = memo(function CodeTree({
           setLayout(layOutTree(box.width, box.height));
       }}
     >
-      {layout && <TreeLayer layout={layout} nodes={TREE_NODES} />}
+      {layout && (
+        <TreeLayer
+          layout={layout}
+          nodes={hidesDigits ? LETTER_NODES : TREE_NODES}
+        />
+      )}
       {layout && pattern !== '' && (
         <>
           <Halo
@@ -63,8 +70,7 @@ export const CodeTree = memo(function CodeTree({
           <TreeLayer
             layout={layout}
             nodes={nodes}
-            lit={leftTree ? colour.wrong : colour.accent}
-            endsIn={leftTree ? UNKNOWN_MARK : undefined}
+            path={deadEnd ? 'deadEnd' : 'open'}
           />
         </>
       )}

@@ -23,14 +23,14 @@ export function layOutTree(width: number, height: number): TreeLayout {
   const rows = TREE_DEPTH + ROOT_ROW;
   const radius = Math.min(cell * 0.46, (down / rows) * 0.42);
   const rootAt = radius / 2 + 1;
-  const row = (down - radius - 1 - rootAt) / (rows - 0.8);
+  const rowHeight = (down - radius - 1 - rootAt) / (rows - 0.8);
   return {
     width,
     height,
     radius,
-    pointOf({ column, pattern }) {
+    pointOf({ column, row }) {
       const a = (column + 0.5) * cell;
-      const d = rootAt + Math.max(0, pattern.length - 0.2) * row;
+      const d = rootAt + Math.max(0, row - 0.2) * rowHeight;
       return sideways ? { x: d, y: a } : { x: a, y: d };
     },
   };

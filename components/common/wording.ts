@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import {
-  isProsign,
+  isProsignName,
   isPunctuation,
   marksOf,
   patternOf,
+  type ProsignName,
   type Punctuation,
   type Token,
 } from '@/core/morse/table';
@@ -17,12 +18,12 @@ const PUNCTUATION_NAMES = {
 } as const satisfies Record<Punctuation, string>;
 
 /** A token's name, since screen readers pass over bare punctuation. */
-export function spokenToken(t: TFunction, token: Token): string {
-  if (isPunctuation(token)) {
-    return t(`punctuationNames.${PUNCTUATION_NAMES[token]}`, { ns: 'chart' });
+export function spokenToken(t: TFunction, token: Token | ProsignName): string {
+  if (isProsignName(token)) {
+    return t('prosign', { ns: 'chart', letters: token.slice(1, -1) });
   }
-  return isProsign(token)
-    ? t('prosign', { ns: 'chart', letters: token.slice(1, -1) })
+  return isPunctuation(token)
+    ? t(`punctuationNames.${PUNCTUATION_NAMES[token]}`, { ns: 'chart' })
     : token;
 }
 

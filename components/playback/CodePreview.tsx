@@ -1,68 +1,55 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo, useCallback, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Label } from '@/components/common/Label';
-import { isToken, patternOf } from '@/core/morse/table';
-import type { Glyph } from '@/core/morse/typedText';
-import { colour, space } from '@/theme';
+import { useCompact } from '@/components/common/useCompact';
+import type { Glyph } from '@/core/morse/glyphs';
+import { space } from '@/theme';
 
-/** One text a character, so that a line never breaks inside a pattern. */
-const Cell = memo(function Cell({ kind, text }: Glyph): ReactElement {
-  if (isToken(text)) {
-    return (
-      <Label kind="heading" tint={colour.accent} style={styles.pattern}>
-        {patternOf(text).replaceAll('.', '•').replaceAll('-', '–')}
-      </Label>
-    );
-  }
-  return kind === 'gap' ? (
-    <Label kind="heading" tint={colour.quiet}>
-      /
-    </Label>
-  ) : (
-    <Label
-      testID="skipped"
-      kind="heading"
-      tint={colour.wrong}
-      style={styles.struck}
-    >
-      {text}
-    </Label>
-  );
-});
+import { CELL_HEIGHT, GlyphCell, type Reveal } from './GlyphCell';
 
+interface Props {
+  readonly glyphs: readonly Glyph[];
+  /** The index of the glyph being sent. */
+  readonly lit: number | null;
+}
+
+/** Each character over its Morse. The row being sent is kept in sight. */
 export const CodePreview = memo(function CodePreview({
   glyphs,
-}: {
-  readonly glyphs: readonly Glyph[];
-}): ReactElement {
-  const { t } = useTranslation('playback');
+  lit,
+}: Props): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const cells = useRef<View>(null);
+  const reveal = useCallback<Reveal>((cell) => {
+    if (!cells.current) return;
+    cell.measureLayout(cells.current, (_, y) =>
+      scroller.current?.scrollTo({ y, animated: false }),
+    );
+  }, []);
+  // Half a row shows that there is more.
+  const rows = useCompact() ? 1.5 : 2.5;
   return (
-    <>
-      <ScrollView
-        testID="code-preview"
-        tabIndex={0}
-        nestedScrollEnabled
-        style={styles.window}
-        contentContainerStyle={styles.cells}
-      >
+    <ScrollView
+      ref={scroller}
+      testID="code-preview"
+      tabIndex={0}
+      nestedScrollEnabled
+      style={{ minHeight: CELL_HEIGHT, maxHeight: rows * CELL_HEIGHT }}
+    >
+      <View ref={cells} collapsable={false} style={styles.cells}>
         {glyphs.map((glyph, index) => (
-          <Cell key={index} {...glyph} />
+          <GlyphCell
+            key={index}
+            {...glyph}
+            lit={index === lit}
+            onLit={reveal}
+          />
         ))}
-      </ScrollView>
-      {glyphs.some((glyph) => glyph.kind === 'unsupported') && (
-        <Label kind="detail" tint={colour.quiet}>
-          {t('skipped')}
-        </Label>
-      )}
-    </>
+      </View>
+    </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  window: { minHeight: 24, maxHeight: 120 },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  pattern: { letterSpacing: 2 },
-  struck: { textDecorationLine: 'line-through' },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 });

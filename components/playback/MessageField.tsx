@@ -4,18 +4,33 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { Label } from '@/components/common/Label';
 import { Row, stretch } from '@/components/common/Row';
+import { useCompact } from '@/components/common/useCompact';
+import { FIELD_LIMIT } from '@/core/morse/message';
 import { MESSAGE_LIMIT } from '@/core/records/message';
 import { colour, radius, space, type } from '@/theme';
 
 interface Props {
   readonly text: string;
   readonly length: number;
+  /** The last edit was too long for the field. */
+  readonly refused: boolean;
   readonly onChange: (text: string) => void;
 }
 
-/** Has no `maxLength`, which would cut pasted text without a word. */
-export function MessageField({ text, length, onChange }: Props): ReactElement {
+/**
+ * The platform cuts a huge paste to this before it spends seconds laying it
+ * out. What is left is still over the limit, so it is refused and never kept cut.
+ */
+const CUT_AT = FIELD_LIMIT + 100;
+
+export function MessageField({
+  text,
+  length,
+  refused,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation('playback');
+  const compact = useCompact();
   const over = length - MESSAGE_LIMIT;
   return (
     <>
@@ -30,6 +45,7 @@ export function MessageField({ text, length, onChange }: Props): ReactElement {
       <TextInput
         aria-label={t('message')}
         multiline
+        maxLength={CUT_AT}
         autoCorrect={false}
         autoCapitalize="characters"
         keyboardAppearance="dark"
@@ -37,11 +53,11 @@ export function MessageField({ text, length, onChange }: Props): ReactElement {
         placeholderTextColor={colour.quiet}
         value={text}
         onChangeText={onChange}
-        style={[styles.field, over > 0 && styles.over]}
+        style={[styles.field, compact && styles.short, over > 0 && styles.over]}
       />
-      {over > 0 && (
+      {(refused || over > 0) && (
         <Label role="alert" kind="detail" tint={colour.wrong}>
-          {t('tooLong', { limit: MESSAGE_LIMIT, over })}
+          {t(refused ? 'refused' : 'tooLong', { limit: MESSAGE_LIMIT, over })}
         </Label>
       )}
     </>
@@ -60,5 +76,6 @@ const styles = StyleSheet.create({
     borderColor: colour.accentOutline,
     backgroundColor: colour.control,
   },
+  short: { height: 68 },
   over: { borderColor: colour.wrong },
 });

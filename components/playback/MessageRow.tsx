@@ -51,7 +51,7 @@ export const MessageRow = memo(function MessageRow({
         onPress={() => swiping.current || onLoad(message.text)}
       >
         <Label kind="counter" numberOfLines={2}>
-          {message.text}
+          {message.text.trim().replace(/\s*\n\s*/g, '\n')}
         </Label>
         <Label kind="detail" tint={colour.quiet}>
           {`${t(`sources.${message.source}`)} · ${whenText(common, message.createdAt)}`}

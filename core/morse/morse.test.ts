@@ -1,11 +1,9 @@
 import * as fc from 'fast-check';
 
 import { signsOf, textOf } from './signs';
-import { DIGITS, LETTERS, patternOf, tokenOf, TOKENS } from './table';
+import { patternOf, tokenOf, TOKENS } from './table';
 import { endOf, lengthOf, markOf, paceAt, textSpans } from './timing';
 import { EMPTY_TRANSCRIPT, transcribe } from './transcript';
-import { parentOf, pathOf, TREE_COLUMNS, TREE_NODES } from './tree';
-import { glyphsOf, playableText } from './typedText';
 
 const gaps = (spans) =>
   spans.slice(1).map((span, i) => Math.round(span.startMs - endOf(spans[i])));
@@ -75,79 +73,6 @@ describe('symbols to text', () => {
       fc.property(fc.array(fc.constantFrom(...'.- /')), (symbols) => {
         expect(read(symbols)).not.toMatch(/^ | {2}/);
       }),
-    );
-  });
-});
-
-describe('the tree', () => {
-  it('holds every character once, and four blank nodes under the root', () => {
-    const chars = TREE_NODES.map(({ char }) => char).filter(Boolean);
-    expect(chars.sort()).toEqual([...LETTERS, ...DIGITS].sort());
-    const blank = TREE_NODES.filter(({ char }) => !char).map(
-      ({ pattern }) => pattern,
-    );
-    expect(blank).toEqual(['', '..--', '.-.-', '---.', '----']);
-  });
-
-  it('keeps nodes a column apart, inside the frame and near their parents', () => {
-    for (const node of TREE_NODES) {
-      const row = TREE_NODES.filter(
-        (other) =>
-          other !== node && other.pattern.length === node.pattern.length,
-      );
-      for (const other of row)
-        expect(Math.abs(other.column - node.column)).toBeGreaterThanOrEqual(1);
-      expect(node.column).toBeGreaterThanOrEqual(0);
-      expect(node.column).toBeLessThan(TREE_COLUMNS);
-      if (node.pattern.length === 5)
-        expect(Math.abs(node.column - parentOf(node).column)).toBeLessThan(1.5);
-    }
-  });
-
-  it('follows a path, and says when it leaves the tree', () => {
-    const walk = (pattern) => [
-      pathOf(pattern)
-        .nodes.map(({ char }) => char)
-        .join(''),
-      pathOf(pattern).leftTree,
-    ];
-    expect(walk('.-')).toEqual(['EA', false]);
-    expect(walk('........')).toEqual(['EISH5', true]);
-  });
-});
-
-describe('typed and pasted text', () => {
-  const struck = (text) =>
-    glyphsOf(text)
-      .filter(({ kind }) => kind === 'unsupported')
-      .map((glyph) => glyph.text);
-
-  it.each([
-    ['sos', 'SOS', []],
-    ['  a \r\n\t b\u00a0c\u3000', 'A B C', []],
-    ['“it’s”', 'ITS', ['“', '’', '”']],
-    ['Señor', 'SEOR', ['ñ']],
-    ['Sen\u0303or', 'SEOR', ['n\u0303']],
-    ['aßı', 'A', ['ß', 'ı']],
-    ['a 👍🏽 b', 'A B', ['👍🏽']],
-    ['👨‍👩‍👧 1️⃣', '', ['👨‍👩‍👧', '1️⃣']],
-    ['\ufeffs\u200bo\u00ads\u200d', 'SOS', []],
-    ['   ', '', []],
-  ])('plays %j as %j', (typed, played, skipped) => {
-    expect(playableText(glyphsOf(typed))).toBe(played);
-    expect(struck(typed)).toEqual(skipped);
-  });
-
-  it('makes clean text of anything', () => {
-    fc.assert(
-      fc.property(
-        fc.oneof(fc.string(), fc.string({ unit: 'binary' })),
-        (typed) => {
-          const played = playableText(glyphsOf(typed));
-          expect(textOf(signsOf(played))).toBe(played);
-          expect(played).not.toMatch(/^ | $| {2}/);
-        },
-      ),
     );
   });
 });

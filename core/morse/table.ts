@@ -27,6 +27,9 @@ const PROSIGN_PATTERNS = {
   '<SN>': '...-.', '<BK>': '-...-.-',
 } as const;
 
+/** Prosigns that share a punctuation mark's pattern, and are printed as it. */
+const PROSIGN_ALIASES = { '<AR>': '+', '<BT>': '=', '<KN>': '(' } as const;
+
 const PATTERNS = {
   ...LETTER_PATTERNS,
   ...DIGIT_PATTERNS,
@@ -38,7 +41,10 @@ const PATTERNS = {
 export type Token = keyof typeof PATTERNS;
 
 export type Punctuation = keyof typeof PUNCTUATION_PATTERNS;
-export type Prosign = keyof typeof PROSIGN_PATTERNS;
+
+/** A prosign as it is typed. */
+export type ProsignName =
+  keyof typeof PROSIGN_PATTERNS | keyof typeof PROSIGN_ALIASES;
 
 export const LETTERS = Object.keys(LETTER_PATTERNS) as readonly Token[];
 export const DIGITS = Object.keys(DIGIT_PATTERNS) as readonly Token[];
@@ -46,6 +52,10 @@ export const PUNCTUATION = Object.keys(
   PUNCTUATION_PATTERNS,
 ) as readonly Token[];
 export const PROSIGNS = Object.keys(PROSIGN_PATTERNS) as readonly Token[];
+export const PROSIGN_NAMES = [
+  ...PROSIGNS,
+  ...Object.keys(PROSIGN_ALIASES),
+] as readonly ProsignName[];
 
 export const TOKENS: readonly Token[] = [
   ...LETTERS,
@@ -64,8 +74,12 @@ export function isPunctuation(token: Token): token is Punctuation {
   return Object.hasOwn(PUNCTUATION_PATTERNS, token);
 }
 
-export function isProsign(token: Token): token is Prosign {
-  return Object.hasOwn(PROSIGN_PATTERNS, token);
+export function isProsignName(text: string): text is ProsignName {
+  return PROSIGN_NAMES.includes(text as ProsignName);
+}
+
+export function prosignNamed(name: ProsignName): Token {
+  return isToken(name) ? name : PROSIGN_ALIASES[name];
 }
 
 export function patternOf(token: Token): string {

@@ -95,17 +95,33 @@ export function withIdealMark(
   return [...presses, ...patternSpans(mark, dotMs, fromMs)];
 }
 
-/** The tones of a message. */
-export function messageSpans(signs: readonly Sendable[], pace: Pace): Span[] {
+/** Stands between the patterns of two words. */
+export const WORD_BREAK = '/';
+
+/** The tones of a list of patterns and word breaks. */
+export function codeSpans(
+  code: readonly string[],
+  pace: Pace,
+  fromMs = 0,
+): Span[] {
   const spans: Span[] = [];
-  signs.forEach((sign, index) => {
-    if (sign === ' ') return;
+  code.forEach((pattern, index) => {
+    if (pattern === WORD_BREAK) return;
     const last = spans.at(-1);
-    const gapMs = signs[index - 1] === ' ' ? pace.wordGapMs : pace.letterGapMs;
-    const fromMs = last ? endOf(last) + gapMs : 0;
-    spans.push(...patternSpans(patternOf(sign), pace.dotMs, fromMs));
+    const gapMs =
+      code[index - 1] === WORD_BREAK ? pace.wordGapMs : pace.letterGapMs;
+    const startMs = last ? endOf(last) + gapMs : fromMs;
+    spans.push(...patternSpans(pattern, pace.dotMs, startMs));
   });
   return spans;
+}
+
+/** The tones of a message. */
+export function messageSpans(signs: readonly Sendable[], pace: Pace): Span[] {
+  const code = signs.map((sign) =>
+    sign === ' ' ? WORD_BREAK : patternOf(sign),
+  );
+  return codeSpans(code, pace);
 }
 
 /** The tones of text that the app itself wrote. */

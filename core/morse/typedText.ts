@@ -1,43 +1,65 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { isToken } from './table';
+import { GAP, tokenGlyph, visiblePart, type Glyph } from './glyphs';
+import { isProsignName, isToken, prosignNamed } from './table';
 
-/** One character as a person sees it, or one run of white space. */
-export interface Glyph {
-  readonly kind: 'playable' | 'unsupported' | 'gap';
-  readonly text: string;
+/** The forms that Unicode does not take apart, by what is sent for them. */
+const OTHER_FORMS = {
+  "'": '‘’‚‛‹›′´`ʼ',
+  '"': '“”„‟«»″',
+  '-': '‐‑‒–—―−',
+  D: 'Đđ',
+  H: 'Ħħ',
+  I: 'ı',
+  L: 'Łł',
+  O: 'Øø',
+  X: '×',
+};
+
+const PLAIN_FORMS = new Map(
+  Object.entries(OTHER_FORMS).flatMap(([plain, forms]) =>
+    [...forms].map((form) => [form, plain]),
+  ),
+);
+
+/** The ellipsis, ligatures and full-width forms. Others, such as ², would change their meaning. */
+const TYPESET = /[…\ufb00-\ufb06\uff01-\uff5e]/g;
+const LATIN_LETTER = /([a-z])[\u0300-\u036f]*/gi;
+const PROSIGN = /(<[a-z]{2,3}>)/i;
+
+function plainForm(grapheme: string): string {
+  return (
+    PLAIN_FORMS.get(grapheme) ??
+    grapheme
+      .replace(TYPESET, (form) => form.normalize('NFKD'))
+      .normalize('NFD')
+      .replace(LATIN_LETTER, (_, base: string) => base.toUpperCase())
+  );
 }
 
-/** Zero-width and direction marks, which come along unseen with pasted text. */
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-
-function glyphOf(grapheme: string): Glyph | null {
-  const seen = grapheme.replace(INVISIBLE, '');
-  if (seen === '') return null;
-  if (seen.trim() === '') return { kind: 'gap', text: ' ' };
-  // Only a to z: the upper case of "ı" would pass for I.
-  const upper = seen.replace(/[a-z]/, (letter) => letter.toUpperCase());
-  return isToken(upper)
-    ? { kind: 'playable', text: upper }
-    : { kind: 'unsupported', text: grapheme };
+function graphemeGlyphs(grapheme: string): Glyph[] {
+  if (isToken(grapheme)) return [tokenGlyph(grapheme)];
+  const seen = visiblePart(grapheme);
+  if (seen !== '' && seen.trim() === '') return [GAP];
+  const plain = [...plainForm(seen)];
+  return plain.every(isToken)
+    ? plain.map(tokenGlyph)
+    : [{ kind: 'unsupported', text: grapheme, pattern: '' }];
 }
 
-export function glyphsOf(typed: string): Glyph[] {
-  const glyphs: Glyph[] = [];
-  for (const grapheme of splitGraphemes(typed)) {
-    const glyph = glyphOf(grapheme);
-    const repeatsGap = (glyphs.at(-1)?.kind ?? 'gap') === 'gap';
-    if (glyph && !(glyph.kind === 'gap' && repeatsGap)) glyphs.push(glyph);
-  }
-  return glyphs;
+function partGlyphs(part: string, bracketed: boolean): Glyph[] {
+  const name = bracketed ? part.toUpperCase() : '';
+  return isProsignName(name)
+    ? [tokenGlyph(prosignNamed(name))]
+    : [...splitGraphemes(part)].flatMap(graphemeGlyphs);
 }
 
-/** What will sound: table characters, with one space between words. */
-export function playableText(glyphs: readonly Glyph[]): string {
-  return glyphs
-    .filter((glyph) => glyph.kind !== 'unsupported')
-    .map((glyph) => glyph.text)
-    .join('')
-    .replace(/ +/g, ' ')
-    .trim();
+/** Reads text as people type and paste it. A run of white space is one gap. */
+export function readTypedText(typed: string): Glyph[] {
+  return typed
+    .split(PROSIGN)
+    .flatMap((part, index) => partGlyphs(part, index % 2 === 1))
+    .filter(
+      (glyph, index, all) => glyph !== GAP || (all[index - 1] ?? GAP) !== GAP,
+    );
 }

@@ -4,6 +4,21 @@ export const chart = {
   expand: 'Show the tree full screen',
   legend:
     'Start at the small circle. A dotted branch is a dot, and a solid one a dash.',
+  punctuation: 'Punctuation',
+  prosigns: 'Prosigns',
+  aboutProsigns:
+    'Letters run together as one sign. Type them in their angle brackets.',
+  meanings: {
+    '<SK>': 'End of contact',
+    '<SOS>': 'Distress',
+    '<KA>': 'Start of message',
+    '<AS>': 'Wait',
+    '<SN>': 'Understood',
+    '<BK>': 'Break in',
+    '<AR>': 'End of message, or +',
+    '<BT>': 'New section, or =',
+    '<KN>': 'Only you reply, or (',
+  },
   prosign: 'prosign {{letters}}',
   punctuationNames: {
     fullStop: 'full stop',

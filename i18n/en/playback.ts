@@ -1,11 +1,27 @@
 export const playback = {
   title: 'Playback',
   message: 'Message',
-  placeholder: 'Type or paste letters and digits',
+  placeholder: 'Type or paste text, or dots and dashes',
   tooLong:
     'A message holds {{limit}} characters at most. Remove {{over}} to play or save it.',
-  skipped:
-    'Struck-through characters are skipped. Only A to Z and 0 to 9 are sent.',
+  refused:
+    'That is far too long, so it was not put in. A message holds {{limit}} characters at most.',
+  skipped: 'Struck-through characters have no Morse, and are skipped.',
+  translation: 'This Morse reads',
+  unknownGroups:
+    'A marked “?” is a group that is no character. It is played as written.',
+  nearlyMorse:
+    'This is read as text because of the “{{stray}}”. Written Morse has only dots, dashes, spaces and slashes.',
+  copyMorse: 'Copy as Morse',
+  repeat: 'Repeat',
+  progress: 'Part of the message played',
+  timeLeft: '{{time}} left',
+  slowed:
+    'Without sound it plays at {{wpm}} WPM, the most that these outputs can show.',
+  slowFor: {
+    torch: 'Slow to {{wpm}} WPM for the torch',
+    wholeScreen: 'Slow to {{wpm}} WPM for the whole screen',
+  },
   restore: 'Bring back what I typed',
   play: 'Play',
   stop: 'Stop',

@@ -6,7 +6,12 @@ import type { Ending, Sound } from '@/services/tones/toneSource';
 
 import { darkenScreen, hideLamp, hideLampSoon } from './screenLight';
 import { switchOff, switchOn } from './switches';
-import { followTimeline, freeClock, type Clock } from './timeline';
+import {
+  followTimeline,
+  freeClock,
+  type Clock,
+  type OnProgress,
+} from './timeline';
 
 /** Time for the eye to find the lamp, where no sound calls it there. */
 const SILENT_LEAD_MS = 400;
@@ -57,14 +62,14 @@ let playing: Signal | null = null;
 const keyTimers = new Set<ReturnType<typeof setTimeout>>();
 
 /**
- * Plays one timeline on all the outputs given, in place of whatever was
- * playing. `onMark` is told the index of each span as it begins.
+ * Plays one timeline on all the outputs, in place of whatever was playing. They
+ * are asked for at each mark, so a light that is switched off stops at once.
  */
 export function playSignal(
   spans: readonly Span[],
-  outputs: Outputs,
+  outputsNow: () => Outputs,
   sound: Sound,
-  onMark?: (index: number) => void,
+  progress?: OnProgress,
 ): Signal {
   playing?.stop();
   keyOutputs.up();
@@ -73,14 +78,12 @@ export function playSignal(
     ending: new Promise((settle) => (resolve = settle)),
     stop: () => end('stopped'),
   };
-  const pacer = outputs.sound
+  const pacer = outputsNow().sound
     ? soundPacer(spans, sound, end)
     : silentPacer(spans, end);
   const unfollow = followTimeline(spans, pacer.clock, {
-    rise(index, leftMs) {
-      switchOn(outputs, leftMs);
-      onMark?.(index);
-    },
+    progress,
+    rise: (leftMs) => switchOn(outputsNow(), leftMs),
     fall(index) {
       switchOff();
       if (index === spans.length - 1) pacer.lastMarkEnded?.();
@@ -97,7 +100,7 @@ export function playSignal(
     resolve(ending);
   }
 
-  if (outputs.screen !== 'off') darkenScreen();
+  if (outputsNow().screen !== 'off') darkenScreen();
   playing = signal;
   return signal;
 }

@@ -6,10 +6,14 @@ import { endOf, type Span } from '@/core/morse/timing';
  */
 export type Clock = (dueMs: number) => number | null;
 
-interface Edges {
+/** Told the index of the last span begun, and the time in the timeline. */
+export type OnProgress = (index: number, atMs: number) => void;
+
+interface Listener {
   /** `leftMs` is what remains of the span. */
-  rise(index: number, leftMs: number): void;
+  rise(leftMs: number): void;
   fall(index: number): void;
+  readonly progress?: OnProgress;
 }
 
 /** An edge this near is taken now, since a timer would overshoot it by more. */
@@ -44,7 +48,7 @@ export function freeClock(fromMs: number): Clock {
 export function followTimeline(
   spans: readonly Span[],
   clock: Clock,
-  edges: Edges,
+  listener: Listener,
 ): () => void {
   let index = 0;
   let risen = false;
@@ -58,9 +62,11 @@ export function followTimeline(
       const leftMs = endOf(spans[index]) - atMs;
       // A span that the sound has already left behind is not shown late.
       risen = !risen && leftMs > NEAR_MS;
-      if (risen) edges.rise(index, leftMs);
-      else edges.fall(index++);
+      if (risen) listener.rise(leftMs);
+      else listener.fall(index++);
     }
+    const begun = risen ? index : index - 1;
+    if (begun >= 0) listener.progress?.(begun, atMs);
   }
 
   function step(): void {
