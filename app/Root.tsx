@@ -9,45 +9,58 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/common/Button';
 import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { FaultPage } from '@/components/common/FaultPage';
 import { NoticeContext } from '@/components/common/NoticeBar';
+import { UnsavedContext } from '@/components/common/UnsavedStrip';
+import { logCrash, useErrorReport } from '@/hooks/useErrorReport';
 import { useNoticeBar } from '@/hooks/useNoticeBar';
 import { useStartUp } from '@/hooks/useStartUp';
+import { useSaved } from '@/store/saved';
+import { useTransferStep } from '@/store/transfer';
 import { colour } from '@/theme';
 
 import { Navigation } from './Navigation';
 import { SignalLight } from './SignalLight';
+import { TransferDialog } from './TransferDialog';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'settings']);
+  const copyErrorLog = useErrorReport();
   return (
     <FaultPage
+      pushed
       title={t('faults.crashed.title')}
       body={t('faults.crashed.body')}
-      action={t('backToLearn')}
-      onAction={resetErrorBoundary}
-    />
+    >
+      <Button label={t('backToLearn')} onPress={resetErrorBoundary} />
+      <Button
+        look="secondary"
+        label={t('settings:copyErrorLog')}
+        onPress={copyErrorLog}
+      />
+    </FaultPage>
   );
 }
 
+/** Gives every page what it has to say besides its own content. */
 function Notices({ children }: PropsWithChildren): ReactElement {
-  return <NoticeContext value={useNoticeBar()}>{children}</NoticeContext>;
+  const unsaved = useSaved((saved) => saved.fault !== null);
+  return (
+    <NoticeContext value={useNoticeBar()}>
+      <UnsavedContext value={unsaved}>{children}</UnsavedContext>
+    </NoticeContext>
+  );
 }
 
 function Started(): ReactElement | null {
-  const { t } = useTranslation();
-  const { state, retry } = useStartUp();
-  if (state === 'opening') return null;
-  if (state === 'ready') return <Navigation />;
-  return (
-    <FaultPage
-      title={t(`faults.${state}.title`)}
-      body={t(`faults.${state}.body`)}
-      action={t('tryAgain')}
-      onAction={retry}
-    />
-  );
+  return useStartUp() ? <Navigation /> : null;
+}
+
+function Transfer(): ReactElement | null {
+  const { step } = useTransferStep();
+  return step && <TransferDialog step={step} />;
 }
 
 export function Root(): ReactElement {
@@ -55,9 +68,10 @@ export function Root(): ReactElement {
     <DoubleTapGuard style={{ flex: 1, backgroundColor: colour.page }}>
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ErrorBoundary FallbackComponent={Crashed}>
+        <ErrorBoundary FallbackComponent={Crashed} onError={logCrash}>
           <Notices>
             <Started />
+            <Transfer />
           </Notices>
         </ErrorBoundary>
         <SignalLight />

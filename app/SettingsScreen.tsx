@@ -1,47 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { ChoiceCard } from '@/components/common/ChoiceCard';
-import { Dialog } from '@/components/common/Dialog';
 import { GlowHeader } from '@/components/common/GlowHeader';
 import { Page } from '@/components/common/Page';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { SettingCard } from '@/components/common/SettingCard';
 import { SliderCard } from '@/components/common/SliderCard';
 import { SwitchCard } from '@/components/common/SwitchCard';
 import { ToneStyleCard } from '@/components/common/ToneStyleCard';
 import { percentText } from '@/components/common/wording';
+import { SpeedCards } from '@/components/course/SpeedCards';
+import { speedIn } from '@/core/course/speed';
 import { TIER_WPM, TIERS } from '@/core/keying/tiers';
 import { SETTING_RANGES, type Settings } from '@/core/records/settings';
 import { usePlayer } from '@/hooks/usePlayer';
-import { changeSettings, resetCourse, useSaved } from '@/store/saved';
+import { changeSettings, useSaved } from '@/store/saved';
 
-function ResetProgress(): ReactElement {
-  const { t } = useTranslation('settings');
-  const [asking, setAsking] = useState(false);
-  const reset = (): void => {
-    setAsking(false);
-    void resetCourse();
-  };
-  return (
-    <>
-      <Button
-        look="danger"
-        icon="trash-outline"
-        label={t('resetProgress')}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <Dialog
-          words={t('reset', { returnObjects: true })}
-          onKeep={() => setAsking(false)}
-          onDestroy={reset}
-        />
-      )}
-    </>
-  );
-}
+import { SettingsData } from './SettingsData';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -99,6 +74,12 @@ export function SettingsScreen(): ReactElement {
         onChange={(vibration) => changeSettings({ vibration })}
       />
 
+      <SectionTitle title={t('wordsSpeed')} />
+      <SpeedCards
+        speed={speedIn(settings, 'wordsSpeed')}
+        onChange={(wordsSpeed) => changeSettings({ wordsSpeed })}
+      />
+
       <SectionTitle title={t('microphone')} />
       <SliderCard
         title={t('sensitivity')}
@@ -109,11 +90,7 @@ export function SettingsScreen(): ReactElement {
         onCommit={(sensitivity) => changeSettings({ sensitivity })}
       />
 
-      <SectionTitle title={t('course')} />
-      <ResetProgress />
-
-      <SectionTitle title={t('about')} />
-      <SettingCard title={t('name')} detail={t('aboutText')} />
+      <SettingsData />
     </Page>
   );
 }

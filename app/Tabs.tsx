@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/common/Icon';
+import { useSaved } from '@/store/saved';
 import { colour } from '@/theme';
 
 import { ChartScreen } from './ChartScreen';
@@ -11,13 +12,19 @@ import { KeyScreen } from './KeyScreen';
 import { LearnScreen } from './LearnScreen';
 import { ReceiveScreen } from './ReceiveScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { StorageFaultScreen } from './StorageFaultScreen';
 
 const Tab = createBottomTabNavigator();
 
 const BAR_HEIGHT = 54;
 
+function LearnTab(): ReactElement {
+  const fault = useSaved((saved) => saved.fault);
+  return fault ? <StorageFaultScreen fault={fault} /> : <LearnScreen />;
+}
+
 const TABS = [
-  { name: 'Learn', icon: 'book-outline', screen: () => LearnScreen },
+  { name: 'Learn', icon: 'book-outline', screen: () => LearnTab },
   { name: 'Key', icon: 'flash-outline', screen: () => KeyScreen },
   { name: 'Receive', icon: 'mic-outline', screen: () => ReceiveScreen },
   { name: 'Chart', icon: 'grid-outline', screen: () => ChartScreen },

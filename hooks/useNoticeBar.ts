@@ -17,9 +17,9 @@ interface WordedNotice {
 
 type Translate = (key: TextKey, values?: Notice['values']) => string;
 
-function shownMs({ action, error }: WordedNotice): number {
+function shownMs({ text, action, error }: WordedNotice): number {
   if (action) return 20_000;
-  return error ? 6000 : 2500;
+  return error ? Math.max(5000, 90 * text.length) : 2500;
 }
 
 function worded(notice: Notice, t: Translate): WordedNotice {

@@ -1,25 +1,30 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { openRepository } from '@/services/storage';
-import type { OpenFault } from '@/services/storage/repository';
-import { loadSaved } from '@/store/saved';
+import { hideNotice, showError } from '@/store/notice';
+import { goWithoutStorage, loadSaved, useSaved } from '@/store/saved';
 
-type StartUpState = 'opening' | 'ready' | OpenFault;
-
-async function open(): Promise<StartUpState> {
+async function openStorage(): Promise<void> {
   const opened = await openRepository();
-  if ('fault' in opened) return opened.fault;
-  return loadSaved(opened.repository).then(
-    () => 'ready',
-    () => 'unreadable',
-  );
+  if ('fault' in opened) goWithoutStorage(opened.fault);
+  else await loadSaved(opened.repository);
 }
 
-/** Opens the database and reads what the first screen needs. */
-export function useStartUp(): { state: StartUpState; retry(): void } {
-  const [state, setState] = useState<StartUpState>('opening');
-  useEffect(() => {
-    if (state === 'opening') void open().then(setState);
-  }, [state]);
-  return { state, retry: useCallback(() => setState('opening'), []) };
+/** True once what the first screen needs has been read, or cannot be. */
+export function useStartUp(): boolean {
+  const [started, setStarted] = useState(false);
+  useEffect(() => void openStorage().then(() => setStarted(true)), []);
+  return started;
+}
+
+export function useReopenStorage(): { opening: boolean; reopen(): void } {
+  const [opening, setOpening] = useState(false);
+  const reopen = async (): Promise<void> => {
+    setOpening(true);
+    await openStorage();
+    setOpening(false);
+    if (useSaved.getState().fault) showError('notices.stillClosed');
+    else hideNotice();
+  };
+  return { opening, reopen };
 }

@@ -9,7 +9,11 @@ jest.mock('@/services/tones', () => ({
   tones: jest.requireActual('./recordingTones').createRecordingTones(),
 }));
 
-jest.mock('@/services/storage', () => ({ openRepository: jest.fn() }));
+jest.mock('@/services/storage', () => ({
+  openRepository: jest.fn(),
+  rescueDatabase: jest.fn(),
+  startFresh: jest.fn(),
+}));
 
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, size, space } from '@/theme';
 
 import { NoticeRow } from './NoticeBar';
+import { UnsavedStrip } from './UnsavedStrip';
 import { useCompact } from './useCompact';
 
 interface Props {
@@ -36,6 +37,7 @@ export function Page({
   };
   return (
     <View style={[styles.page, insets]}>
+      <UnsavedStrip />
       {scrolls ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

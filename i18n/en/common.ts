@@ -38,18 +38,22 @@ export const common = {
     cleared: 'Text cleared.',
     saved: 'Saved.',
     savedElsewhere: 'Saved. Find it in Playback, on the Key tab.',
+    messageDeleted: 'Message deleted.',
     progressReset: 'Progress was reset.',
     copyFailed: 'Could not copy the text.',
     writeFailed: 'Could not save. Nothing was changed.',
+    noStorage: 'Not saved. The Learn tab says why.',
+    stillClosed: 'It still cannot be opened.',
     readFailed: 'Could not read your saved messages.',
     soundFailed: 'Could not play the sound.',
     messageTooLong:
       'Not saved: a message holds {{limit}} characters at most. Copy keeps it all.',
   },
+  unsaved: 'Nothing is being saved. Learn says why.',
   faults: {
     newerVersion: {
       title: 'This app is too old for your data',
-      body: 'A newer version saved your progress. Update the app to open it. Nothing was changed.',
+      body: 'A newer version saved your progress. Nothing was changed, and the other tabs work. Update the app to open it.',
     },
     inUse: {
       title: 'Open in another tab',
@@ -57,7 +61,7 @@ export const common = {
     },
     unreadable: {
       title: 'Your progress could not be opened',
-      body: 'Nothing was deleted. Check that the device has free space, then try again or restart the app.',
+      body: 'Its file is damaged, or the device is full. Nothing was deleted, and the other tabs work. Start fresh to rescue what can be read, or import a backup.',
     },
     crashed: {
       title: 'Something went wrong',

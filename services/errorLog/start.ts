@@ -1,17 +1,15 @@
-import { File, Paths } from 'expo-file-system';
+import { readSmallFile, writeSmallFile } from '@/services/files/smallFile';
 
 import { keepErrorLogIn, logError } from '.';
+import { onUncaughtError } from './uncaught';
 
-/** Keeps the log in a file, and adds the errors that nothing catches. */
+const FILE = 'errors.log';
+
+/** Keeps the log on the device, and adds the errors that nothing catches. */
 export function startErrorLog(): void {
-  const file = new File(Paths.document, 'errors.log');
   keepErrorLogIn({
-    read: () => (file.exists ? file.textSync() : ''),
-    write: (text) => file.write(text),
+    read: () => readSmallFile(FILE),
+    write: (text) => writeSmallFile(FILE, text),
   });
-  const report = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, fatal) => {
-    logError('uncaught', error);
-    report(error, fatal);
-  });
+  onUncaughtError((error) => logError('uncaught', error));
 }

@@ -1,3 +1,5 @@
+import { logError } from '@/services/errorLog';
+
 import { MIGRATIONS } from './schema';
 
 export type SqlValue = string | number | boolean | null;
@@ -9,6 +11,20 @@ export interface Database {
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync(sql: string, params: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
+}
+
+/** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite drops the codes on web. */
+const DAMAGE = /malformed|not a database/;
+
+/** Tells a damaged file from a failure that may pass, such as a full disk. */
+export async function isDamaged(database: Database): Promise<boolean> {
+  try {
+    const [row] = await database.getAllAsync('PRAGMA quick_check(1)', []);
+    return row.quick_check !== 'ok';
+  } catch (error) {
+    logError('storage.check', error);
+    return DAMAGE.test(String(error));
+  }
 }
 
 /** Brings the schema up to date. False if a newer app wrote this database. */

@@ -102,6 +102,32 @@ describe.each([
     expect(await repository.messages(9)).toEqual([awkward, message('a')]);
   });
 
+  it('makes one row of the same text saved twice in a row', async () => {
+    const repository = await open();
+    const saves = ['SOS', 'SOS', 'CQ', 'SOS'].map((text, id) =>
+      message(`${id}`, text),
+    );
+    await Promise.all(saves.map(repository.addMessage));
+    expect(await repository.messages(9)).toEqual([
+      saves[3],
+      saves[2],
+      saves[0],
+    ]);
+  });
+
+  it('puts a deleted message back in its place, and over no other', async () => {
+    const repository = await open();
+    const ids = async () => (await repository.messages(9)).map(({ id }) => id);
+    for (const id of 'abc') await repository.addMessage(message(id));
+    await repository.restoreMessage(await repository.deleteMessage('b'));
+    expect(await ids()).toEqual(['c', 'b', 'a']);
+    const newest = await repository.deleteMessage('c');
+    expect(await repository.deleteMessage('c')).toBeNull();
+    await repository.addMessage(message('d'));
+    await repository.restoreMessage(newest);
+    expect((await ids()).sort()).toEqual([...'abcd']);
+  });
+
   it('resets the course, and keeps settings and messages', async () => {
     const repository = await open();
     await repository.saveSettings(CHANGED);

@@ -1,6 +1,10 @@
+import type { Backup, OnProgress } from '@/core/backup/backup';
 import type { Course, SessionRecord } from '@/core/course/course';
 import type { SavedMessage } from '@/core/records/message';
 import type { Settings } from '@/core/records/settings';
+
+/** With its place in the list. */
+export type DeletedMessage = SavedMessage & { readonly seq: number };
 
 /** Every read and write. A write that rejects has changed nothing. */
 export interface Repository {
@@ -12,8 +16,15 @@ export interface Repository {
   resetCourse(): Promise<void>;
   /** The newest `count`, newest first. */
   messages(count: number): Promise<SavedMessage[]>;
+  /** Adds nothing if the newest message has the same text. */
   addMessage(message: SavedMessage): Promise<void>;
-  deleteMessage(id: string): Promise<void>;
+  /** Null if it was gone already. */
+  deleteMessage(id: string): Promise<DeletedMessage | null>;
+  restoreMessage(deleted: DeletedMessage): Promise<void>;
+  readAll(onProgress: OnProgress): Promise<Backup>;
+  replaceAll(backup: Backup, onProgress: OnProgress): Promise<void>;
+  /** Checks the whole file, and never rejects. */
+  isDamaged(): Promise<boolean>;
 }
 
 /** Why the database is not open. It is left as it was in every case. */

@@ -8,7 +8,7 @@ const JSON_COLUMNS = ['fields', 'errors', 'recent'];
 /** Broken JSON reads as missing, which the record's own schema then mends. */
 const JsonSchema = v.fallback(v.pipe(v.string(), v.parseJson()), undefined);
 
-function decodeRow(row: Row): Row {
+export function decodeRow(row: Row): Row {
   const column = JSON_COLUMNS.find((name) => name in row);
   return column ? { ...row, [column]: v.parse(JsonSchema, row[column]) } : row;
 }

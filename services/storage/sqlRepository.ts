@@ -2,10 +2,12 @@ import * as v from 'valibot';
 
 import { SavedMessageSchema } from '@/core/records/message';
 import { INITIAL_SETTINGS, SettingsSchema } from '@/core/records/settings';
+import { logError } from '@/services/errorLog';
 import { createSerialQueue } from '@/services/serialQueue';
 
+import { readBackup, writeBackup } from './backupTables';
 import { clearCourse, readCourse, writeSession } from './courseTables';
-import type { Database } from './database';
+import { isDamaged, type Database } from './database';
 import type { Repository } from './repository';
 import { putRecords, selectRecords } from './rows';
 
@@ -14,7 +16,23 @@ export function createSqlRepository(database: Database): Repository {
   const queued = createSerialQueue();
 
   const transact = (change: () => Promise<void>): Promise<void> =>
-    queued(() => database.withTransactionAsync(change));
+    queued(() =>
+      database.withTransactionAsync(() =>
+        change().catch((error) => {
+          // If SQLite has rolled back by itself, expo-sqlite throws its ROLLBACK's error instead.
+          logError('storage.transaction', error);
+          throw error;
+        }),
+      ),
+    );
+
+  const newestMessages: Repository['messages'] = (count) =>
+    selectRecords(
+      database,
+      SavedMessageSchema,
+      'SELECT * FROM SavedMessage ORDER BY seq DESC LIMIT ?',
+      count,
+    );
 
   return {
     settings: () =>
@@ -36,22 +54,42 @@ export function createSqlRepository(database: Database): Repository {
 
     resetCourse: () => transact(() => clearCourse(database)),
 
-    messages: (count) =>
-      queued(() =>
-        selectRecords(
-          database,
-          SavedMessageSchema,
-          'SELECT * FROM SavedMessage ORDER BY seq DESC LIMIT ?',
-          count,
-        ),
-      ),
+    messages: (count) => queued(() => newestMessages(count)),
 
     addMessage: (message) =>
-      queued(() => putRecords(database, 'SavedMessage', [message])),
+      queued(async () => {
+        const [newest] = await newestMessages(1);
+        if (newest?.text === message.text) return;
+        await putRecords(database, 'SavedMessage', [message]);
+      }),
 
     deleteMessage: (id) =>
       queued(async () => {
-        await database.runAsync('DELETE FROM SavedMessage WHERE id = ?', [id]);
+        const [deleted = null] = await selectRecords(
+          database,
+          v.object({ ...SavedMessageSchema.entries, seq: v.number() }),
+          'DELETE FROM SavedMessage WHERE id = ? RETURNING *',
+          id,
+        );
+        return deleted;
       }),
+
+    restoreMessage: ({ seq, ...message }) =>
+      queued(async () => {
+        const [taken] = await database.getAllAsync(
+          'SELECT 1 FROM SavedMessage WHERE seq = ?',
+          [seq],
+        );
+        await putRecords(database, 'SavedMessage', [
+          { ...message, seq: taken ? null : seq },
+        ]);
+      }),
+
+    readAll: (onProgress) => queued(() => readBackup(database, onProgress)),
+
+    replaceAll: (backup, onProgress) =>
+      transact(() => writeBackup(database, backup, onProgress)),
+
+    isDamaged: () => queued(() => isDamaged(database)),
   };
 }

@@ -1,3 +1,5 @@
+import { logError } from '@/services/errorLog';
+
 /** Long enough for the page that a reload replaced to let go. */
 const PATIENCE_MS = 1500;
 
@@ -15,6 +17,14 @@ export function claimDatabase(): Promise<boolean> {
         // The lock lasts as long as this promise, which is as long as the page.
         return new Promise(() => undefined);
       })
-      .catch(() => resolve(false));
+      .catch((error) => {
+        logError('storage.claim', error);
+        resolve(false);
+      });
   });
+}
+
+/** expo-sqlite's worker looks for its files only once, so it takes a new page. */
+export function restartEngine(): void {
+  location.reload();
 }

@@ -2,3 +2,6 @@
 export function claimDatabase(): Promise<boolean> {
   return Promise.resolve(true);
 }
+
+/** On a phone, a failure to open leaves nothing behind. */
+export function restartEngine(): void {}
