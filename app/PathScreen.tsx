@@ -26,7 +26,7 @@ export function PathScreen(): ReactElement {
   const suggested = useMemo(() => suggest(course, today).plan, [course, today]);
   // The header takes the room of about one stop.
   const stopsShown = Math.floor(useWindowDimensions().height / STOP_HEIGHT) - 1;
-  const [first] = useState(() =>
+  const [first, setFirst] = useState(() =>
     firstStopShown(course.progress.level, stopsShown),
   );
   const medals = PATH.flatMap((stop) => goldAt(course, stop));
@@ -42,6 +42,8 @@ export function PathScreen(): ReactElement {
       <FlatList
         data={PATH}
         initialScrollIndex={first}
+        // While it is set, a browser's list stays blank after a jump to the top.
+        onScroll={() => setFirst(0)}
         initialNumToRender={stopsShown + 1}
         windowSize={5}
         getItemLayout={(_, index) => ({
