@@ -4,14 +4,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Card } from '@/components/common/Card';
-import { GlowHeader } from '@/components/common/GlowHeader';
-import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { Page } from '@/components/common/Page';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { SliderCard } from '@/components/common/SliderCard';
 import { SwitchCard } from '@/components/common/SwitchCard';
 import { ToneStyleCard } from '@/components/common/ToneStyleCard';
+import { BackHeader } from '@/components/course/BackHeader';
 import { MessageRow } from '@/components/playback/MessageRow';
 import type { SavedMessage } from '@/core/records/message';
 import { SETTING_RANGES } from '@/core/records/settings';
@@ -26,7 +25,6 @@ import {
 import { colour, space } from '@/theme';
 
 import { PlaybackComposer } from './PlaybackComposer';
-import { useStack } from './routes';
 
 function Controls(): ReactElement {
   const { t } = useTranslation(['playback', 'common']);
@@ -56,7 +54,6 @@ function Controls(): ReactElement {
 }
 
 export function PlaybackScreen(): ReactElement {
-  const navigation = useStack();
   const { t } = useTranslation(['playback', 'common']);
   const messages = useSaved((saved) => saved.messages);
   const painted = useAfterFirstFrame();
@@ -68,16 +65,7 @@ export function PlaybackScreen(): ReactElement {
   return (
     <GestureHandlerRootView>
       <Page pushed>
-        <GlowHeader
-          title={t('title')}
-          left={
-            <IconButton
-              icon="chevron-back"
-              label={t('common:back')}
-              onPress={navigation.goBack}
-            />
-          }
-        />
+        <BackHeader title={t('title')} />
         <FlatList
           ref={list}
           data={messages}

@@ -10,11 +10,11 @@ import { colour, radius, size, space } from '@/theme';
 export function Lamp({ light }: { readonly light: ScreenLight }): ReactElement {
   const { top } = useSafeAreaInsets();
   const place = useCompact()
-    ? { marginTop: top + space.md, height: 44 }
-    : { marginTop: top + space.lg, height: 52 };
+    ? { marginTop: top + space.md, width: 116, height: 44 }
+    : { marginTop: top + space.lg, width: 136, height: 52 };
   return (
     <View aria-hidden style={styles.layer}>
-      <View style={[styles.housing, place]}>
+      <View testID="lamp-housing" style={[styles.housing, place]}>
         {light !== 'dark' && <View testID="lamp" style={styles.lit} />}
       </View>
       {light === 'whole' && (
@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   housing: {
-    width: 124,
     overflow: 'hidden',
     borderRadius: radius.control,
     borderWidth: size.outline,

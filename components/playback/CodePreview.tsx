@@ -27,14 +27,17 @@ export const CodePreview = memo(function CodePreview({
     );
   }, []);
   // Half a row shows that there is more.
-  const rows = useCompact() ? 1.5 : 2.5;
+  const rows = useCompact() ? 1.5 : 3.5;
   return (
     <ScrollView
       ref={scroller}
       testID="code-preview"
       tabIndex={0}
       nestedScrollEnabled
-      style={{ minHeight: CELL_HEIGHT, maxHeight: rows * CELL_HEIGHT }}
+      style={{
+        minHeight: CELL_HEIGHT,
+        maxHeight: rows * (CELL_HEIGHT + space.xs),
+      }}
     >
       <View ref={cells} collapsable={false} style={styles.cells}>
         {glyphs.map((glyph, index) => (
@@ -51,5 +54,5 @@ export const CodePreview = memo(function CodePreview({
 });
 
 const styles = StyleSheet.create({
-  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

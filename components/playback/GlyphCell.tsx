@@ -5,7 +5,8 @@ import type { Glyph } from '@/core/morse/glyphs';
 import { WORD_BREAK } from '@/core/morse/timing';
 import { colour, radius, space, type, wash } from '@/theme';
 
-export const CELL_HEIGHT = 44;
+const LINE_HEIGHT = 18;
+export const CELL_HEIGHT = 2 * (LINE_HEIGHT + space.xs);
 
 export type Reveal = (cell: Text) => void;
 
@@ -60,7 +61,8 @@ const styles = StyleSheet.create({
   cell: {
     ...type.counter,
     maxWidth: '100%',
-    lineHeight: CELL_HEIGHT / 2,
+    lineHeight: LINE_HEIGHT,
+    paddingVertical: space.xs,
     paddingHorizontal: space.xs + 1,
     textAlign: 'center',
     borderRadius: radius.mark,

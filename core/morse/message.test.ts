@@ -191,7 +191,7 @@ describe('sound', () => {
   }
 
   it('carries every token', () => {
-    const text = TOKENS.join(' ');
+    const text = TOKENS.join('');
     expect(throughDecoder(text, 25)).toBe(text);
   });
 
