@@ -4,6 +4,7 @@ import { hearFile } from './support/ear';
 import { button, expect, openApp, openTab, test } from './support/fixtures';
 import { hearPattern } from './support/learner';
 import { writeDatabaseFile } from './support/storage';
+import { tapAnew } from './support/taps';
 
 const slider = (page, name) => page.getByRole('slider', { name });
 
@@ -85,8 +86,8 @@ test('Reset progress asks first, and keeps messages and settings', async ({
     ['Cancel', 2],
     ['Reset', 0],
   ]) {
-    await button(page, 'Reset progress').tap();
-    await button(page, answer).tap();
+    for (const name of ['Reset progress', answer])
+      await tapAnew(button(page, name));
     await expect(page.getByTestId('session')).toHaveCount(sessions);
   }
   await openApp(page);

@@ -28,16 +28,18 @@ export async function openSqlDatabase(bytes?: Uint8Array) {
           Object.fromEntries(columns.map((name, i) => [name, row[i]])),
         );
       }),
-    // As in expo-sqlite, this does nothing to keep transactions apart.
-    async withTransactionAsync(task) {
-      try {
-        await database.execAsync('BEGIN');
-        await task();
-        await database.execAsync('COMMIT');
-      } catch (error) {
-        await database.execAsync('ROLLBACK');
-        throw error;
-      }
+    // As in a browser, finalizing a failed statement fails without a reason.
+    async prepareAsync(sql) {
+      let rows;
+      return {
+        async executeAsync(params) {
+          rows = await database.getAllAsync(sql, params);
+          return { getAllAsync: async () => rows };
+        },
+        async finalizeAsync() {
+          if (!rows) throw new Error('Error finalizing statement');
+        },
+      };
     },
   };
   return database;

@@ -29,7 +29,7 @@ export function GlowHeader({ title, over, left, right }: Props): ReactElement {
         compact ? styles.short : over ? styles.tall : null,
       ]}
     >
-      <View style={styles.side}>{left}</View>
+      <View style={styles.side}>{left || <View style={styles.empty} />}</View>
       <View style={styles.titles}>
         {over && (
           <Label kind={compact ? 'rowTitle' : 'heading'} centred tight>
@@ -47,7 +47,9 @@ export function GlowHeader({ title, over, left, right }: Props): ReactElement {
           {title}
         </Label>
       </View>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right]}>
+        {right || <View style={styles.empty} />}
+      </View>
     </GlowCard>
   );
 }
@@ -72,9 +74,9 @@ const styles = StyleSheet.create({
   side: {
     flexGrow: 1,
     flexBasis: 'auto',
-    minWidth: size.touch,
     alignItems: 'flex-start',
   },
+  empty: { width: size.touch },
   right: { alignItems: 'flex-end' },
   titles: { flexShrink: 1 },
   capitals: { textTransform: 'uppercase' },

@@ -10,7 +10,23 @@ export interface Database {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync(sql: string, params: SqlValue[]): Promise<Row[]>;
-  withTransactionAsync(task: () => Promise<void>): Promise<void>;
+}
+
+/** If SQLite has rolled back by itself, as on a full disk, expo-sqlite's version loses why. */
+export async function inTransaction(
+  database: Database,
+  change: () => Promise<void>,
+): Promise<void> {
+  try {
+    await database.execAsync('BEGIN');
+    await change();
+    await database.execAsync('COMMIT');
+  } catch (error) {
+    await database
+      .execAsync('ROLLBACK')
+      .catch((refusal) => logError('storage.rollback', refusal));
+    throw error;
+  }
 }
 
 /** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite drops the codes on web. */
@@ -20,7 +36,9 @@ const DAMAGE = /malformed|not a database/;
 export async function isDamaged(database: Database): Promise<boolean> {
   try {
     const [row] = await database.getAllAsync('PRAGMA quick_check(1)', []);
-    return row.quick_check !== 'ok';
+    if (row.quick_check === 'ok') return false;
+    logError('storage.check', row.quick_check);
+    return true;
   } catch (error) {
     logError('storage.check', error);
     return DAMAGE.test(String(error));
@@ -34,7 +52,7 @@ export async function migrate(database: Database): Promise<boolean> {
   if (version >= MIGRATIONS.length) return version === MIGRATIONS.length;
   // A rollback journal works alike on phones and in the browser; WAL does not.
   await database.execAsync('PRAGMA journal_mode = DELETE');
-  await database.withTransactionAsync(() =>
+  await inTransaction(database, () =>
     database.execAsync(
       `${MIGRATIONS.slice(version).join('')}
       PRAGMA user_version = ${MIGRATIONS.length};`,

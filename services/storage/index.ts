@@ -9,10 +9,11 @@ import { logError } from '@/services/errorLog';
 import { readSmallFile, writeSmallFile } from '@/services/files/smallFile';
 
 import { rescueBackup } from './backupTables';
-import { migrate } from './database';
+import { migrate, type Database } from './database';
 import { claimDatabase, restartEngine } from './engine';
 import type { Opened, Repository } from './repository';
 import { createSqlRepository } from './sqlRepository';
+import { withCauses } from './statements';
 
 const FIRST_FILE = 'morse.db';
 /** Names the database files, one a line. The last is in use, and the rest are set aside. */
@@ -34,13 +35,13 @@ async function disconnect(): Promise<void> {
 }
 
 /** Closes first, or expo-sqlite would hand back the connection that failed. */
-async function connect(name = fileNames().at(-1)!): Promise<SQLiteDatabase> {
+async function connect(name = fileNames().at(-1)!): Promise<Database> {
   await disconnect();
   if (engineFailed) restartEngine();
   engineFailed = true;
   connection = await openDatabaseAsync(name);
   engineFailed = false;
-  return connection;
+  return withCauses(connection);
 }
 
 function deleteFile(name: string): Promise<void> {

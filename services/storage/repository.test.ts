@@ -165,7 +165,7 @@ describe('SQLite', () => {
           String,
         );
         if (!error && index > 0) break;
-        expect(error).toMatch(/disk I.O error|cannot rollback/);
+        expect(error).toContain('disk I/O error');
         expect(await everything(repository)).toEqual(before);
       }
       database.failAt(Infinity);

@@ -2,12 +2,11 @@ import * as v from 'valibot';
 
 import { SavedMessageSchema } from '@/core/records/message';
 import { INITIAL_SETTINGS, SettingsSchema } from '@/core/records/settings';
-import { logError } from '@/services/errorLog';
 import { createSerialQueue } from '@/services/serialQueue';
 
 import { readBackup, writeBackup } from './backupTables';
 import { clearCourse, readCourse, writeSession } from './courseTables';
-import { isDamaged, type Database } from './database';
+import { inTransaction, isDamaged, type Database } from './database';
 import type { Repository } from './repository';
 import { putRecords, selectRecords } from './rows';
 
@@ -16,15 +15,7 @@ export function createSqlRepository(database: Database): Repository {
   const queued = createSerialQueue();
 
   const transact = (change: () => Promise<void>): Promise<void> =>
-    queued(() =>
-      database.withTransactionAsync(() =>
-        change().catch((error) => {
-          // If SQLite has rolled back by itself, expo-sqlite throws its ROLLBACK's error instead.
-          logError('storage.transaction', error);
-          throw error;
-        }),
-      ),
-    );
+    queued(() => inTransaction(database, change));
 
   const newestMessages: Repository['messages'] = (count) =>
     selectRecords(
