@@ -9,7 +9,12 @@ import {
   type TextKey,
 } from '@/store/notice';
 
+import { useScreenReader } from './useScreenReader';
+
 interface WordedNotice {
+  /** Tells one Undo from the next, so that a double tap cannot press both. */
+  readonly id: number;
+  readonly shownMs: number;
   readonly text: string;
   readonly error: boolean;
   readonly action?: { readonly label: string; readonly onPress: () => void };
@@ -17,15 +22,23 @@ interface WordedNotice {
 
 type Translate = (key: TextKey, values?: Notice['values']) => string;
 
-function shownMs({ text, action, error }: WordedNotice): number {
-  if (action) return 20_000;
+/** A screen reader's user has to find the button first. */
+const WITH_SCREEN_READER_MS = 60_000;
+
+let lastId = 0;
+
+function usualMs({ action, error }: Notice, text: string): number {
+  if (action) return 10_000;
   return error ? Math.max(5000, 90 * text.length) : 2500;
 }
 
 function worded(notice: Notice, t: Translate): WordedNotice {
-  const { text, values, error, action } = notice;
+  const { error, action } = notice;
+  const text = t(notice.text, notice.values);
   return {
-    text: t(text, values),
+    id: ++lastId,
+    shownMs: notice.shownMs ?? usualMs(notice, text),
+    text,
     error,
     action: action && {
       label: t(action.label),
@@ -42,11 +55,16 @@ export function useNoticeBar(): WordedNotice | null {
   const t = useTranslation().t as Translate;
   const { notice } = useNotice();
   const shown = useMemo(() => notice && worded(notice, t), [notice, t]);
+  const screenReader = useScreenReader();
   useEffect(() => {
     if (!shown) return undefined;
     announce(shown.text);
-    const timer = setTimeout(() => hideNotice(), shownMs(shown));
+    const waits = screenReader && shown.action;
+    const timer = setTimeout(
+      () => hideNotice(),
+      waits ? WITH_SCREEN_READER_MS : shown.shownMs,
+    );
     return () => clearTimeout(timer);
-  }, [shown]);
+  }, [shown, screenReader]);
   return shown;
 }

@@ -25,6 +25,8 @@ import { ask, endTransfer, showWork, useTransferStep } from '@/store/transfer';
 
 /** Progress that is gone sooner than this is only a flicker. */
 const LEAST_SHOWN_MS = 500;
+/** Long enough to look round the other tabs. */
+const UNDO_MS = 60_000;
 
 const sleep = (ms: number): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve, ms));
@@ -94,7 +96,10 @@ function offerToRestore(stored: Backup): void {
     showNotice('settings:importUndone');
   };
   const undo = (): void => void run(restore, 'settings:undoFailed');
-  showNotice('settings:imported', { action: { label: 'undo', run: undo } });
+  showNotice('settings:imported', {
+    action: { label: 'undo', run: undo },
+    shownMs: UNDO_MS,
+  });
 }
 
 async function rescue(): Promise<void> {

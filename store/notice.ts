@@ -8,6 +8,8 @@ interface Details {
   /** What the text's `{{names}}` stand for. */
   readonly values?: Readonly<Record<string, string | number>>;
   readonly action?: { readonly label: TextKey; readonly run: () => void };
+  /** For one that must stay longer than its kind does. */
+  readonly shownMs?: number;
 }
 
 /** A short message on whichever screen is open. */

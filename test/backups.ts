@@ -1,15 +1,18 @@
+import type { Backup } from '@/core/backup/backup';
 import { rebuildLostSums } from '@/core/backup/rebuild';
+import type { Attempt } from '@/core/records/history';
 import { NO_PROGRESS } from '@/core/records/progress';
 import { INITIAL_SETTINGS } from '@/core/records/settings';
 
 const HOUR_MS = 3_600_000;
+const TAUGHT = ['K', 'M'] as const;
 
-function session(index) {
+function session(index: number): Backup['sessions'][number] {
   const at = new Date(Date.UTC(2020, 0, 1) + 5 * HOUR_MS * index).toISOString();
-  const attempts = Array.from({ length: 20 }, (_, position) => ({
-    token: 'KM'[position % 2],
+  const attempts = Array.from({ length: 20 }, (_, position): Attempt => ({
+    token: TAUGHT[position % 2],
     skill: index % 2 ? 'read' : 'echo',
-    answered: position === 0 ? null : 'KM'[position % 2],
+    answered: position === 0 ? null : TAUGHT[position % 2],
     answerMs: 400 + ((index * 31 + position * 17) % 900),
     helped: false,
   }));
@@ -31,7 +34,7 @@ function session(index) {
 }
 
 /** A history of so many sessions, each of 20 attempts. */
-export function backupOf(sessions, messages = 3) {
+export function backupOf(sessions: number, messages = 3): Backup {
   return rebuildLostSums({
     settings: { ...INITIAL_SETTINGS, tier: 'fast' },
     progress: NO_PROGRESS,

@@ -11,6 +11,7 @@ import { Label } from './Label';
 import { stretch } from './Row';
 
 interface Notice {
+  readonly id: number;
   readonly text: string;
   readonly error: boolean;
   readonly action?: { readonly label: string; readonly onPress: () => void };
@@ -22,7 +23,13 @@ interface Props extends Notice {
   readonly place: ViewStyle;
 }
 
-function NoticeBar({ text, error, action, place }: Props): ReactElement | null {
+function NoticeBar({
+  id,
+  text,
+  error,
+  action,
+  place,
+}: Props): ReactElement | null {
   const tint = error ? colour.wrong : colour.right;
   if (!useIsFocused()) return null;
   return (
@@ -32,7 +39,7 @@ function NoticeBar({ text, error, action, place }: Props): ReactElement | null {
         <Label kind="rowTitle" tight style={stretch}>
           {text}
         </Label>
-        {action && <Button small look="secondary" {...action} />}
+        {action && <Button key={id} small look="secondary" {...action} />}
       </Card>
     </View>
   );

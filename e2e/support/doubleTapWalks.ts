@@ -1,8 +1,9 @@
 import { backupOf } from '@/test/backups';
 
 import { pickBackup } from './backup';
+import { fingerOnKey } from './finger';
 import { button, expect, openApp } from './fixtures';
-import { doubleTap } from './taps';
+import { doubleTap, tapRepeatedly } from './taps';
 
 /** Notes each control that a touch or a click gets through to. */
 function watchControls() {
@@ -58,11 +59,24 @@ async function importProfile({ page, twice, tab }) {
 }
 
 async function answerWithDot(page) {
-  await button(page, 'Dot').dispatchEvent('click');
+  await (await fingerOnKey(page)).key(30);
 }
 
-async function finishExercise(page, answered = 0) {
-  for (let prompt = answered; prompt < 20; prompt++) {
+/** Keys where Continue will be, before and after the last verdict gives way to it. */
+async function keyOnIntoResult(page) {
+  await answerWithDot(page);
+  await button(page, 'Done').dispatchEvent('click');
+  const { width, height } = page.viewportSize();
+  const point = { x: 0.6 * width, y: height - 40 };
+  await tapRepeatedly(page, Array(7).fill(point), 200, async (tap) => {
+    if (tap !== 1) return;
+    await button(page, 'Next').dispatchEvent('click');
+    await expect(button(page, 'Continue')).toBeEnabled();
+  });
+}
+
+async function answerPrompts(page, count) {
+  for (let prompt = 0; prompt < count; prompt++) {
     await answerWithDot(page);
     for (const name of ['Done', 'Next'])
       await button(page, name).dispatchEvent('click');
@@ -127,10 +141,11 @@ export const WALKS = {
     await answerWithDot(page);
     await twice('Done', button(page, 'Next'));
     await twice('Next', button(page, 'Done'));
-    await finishExercise(page, 1);
+    await answerPrompts(page, 18);
+    await keyOnIntoResult(page);
     await twice('Retry', 'Lesson');
     await expect(button(page, 'Done')).toBeDisabled();
-    await finishExercise(page);
+    await answerPrompts(page, 20);
     await twice('Continue', learn);
   },
 
@@ -162,7 +177,7 @@ export const WALKS = {
       await twice('Back', learn);
     }
     await twice(page.getByTestId('start-send'), 'Send');
-    await finishExercise(page);
+    await answerPrompts(page, 20);
     await twice(page.getByTestId('next-step'), button(page, /^Exit/));
   },
 };

@@ -49,7 +49,7 @@ export const common = {
     messageTooLong:
       'Not saved: a message holds {{limit}} characters at most. Copy keeps it all.',
   },
-  unsaved: 'Nothing is being saved. Learn says why.',
+  unsaved: 'Nothing is being saved.',
   faults: {
     newerVersion: {
       title: 'This app is too old for your data',

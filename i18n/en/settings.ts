@@ -58,7 +58,7 @@ export const settings = {
     totalXp: 'XP',
     sessions: 'Sessions',
     messages: 'Messages',
-    lastActiveDate: 'Last day',
+    lastActiveDate: 'Last active',
     never: 'None',
   },
   imported: 'Imported.',
