@@ -54,6 +54,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // iOS stops an app at launch if it was built with SDK 27 and has no scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {

@@ -1,4 +1,4 @@
-import { needsPermission, type InputFault } from '@/core/records/reception';
+import { needsPermission, type InputFault } from '@/core/reception/input';
 import { microphone } from '@/services/microphone';
 import type { InputListener } from '@/services/microphone/audioInput';
 import {

@@ -10,3 +10,8 @@ if (npm('ls', 'ignore') !== 0) {
   console.log('Installing the packages. This takes a minute or two, once.');
   process.exitCode = npm('install', 'inherit') ?? 1;
 }
+
+// npm skips `postinstall` if told to ignore scripts, and a pull can bring a new patch.
+if (!process.exitCode && npm('run postinstall', 'ignore') !== 0) {
+  process.exitCode = npm('run postinstall', 'inherit') ?? 1;
+}

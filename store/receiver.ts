@@ -12,7 +12,7 @@ import {
   INPUT_SAMPLE_RATE,
   type InputFault,
   type ReceptionStatus,
-} from '@/core/records/reception';
+} from '@/core/reception/input';
 import type { InputListener } from '@/services/microphone/audioInput';
 
 /** What changes a few times a message. */
@@ -88,11 +88,10 @@ export const decoderInput: Omit<InputListener, 'failed'> = {
     decoder().push(samples);
     publish();
   },
-  levels(levelsDb) {
-    decoder().pushLevels(levelsDb);
+  ended() {
+    decoder().stop();
     publish();
   },
-  betweenMessages: () => decoder().read().idle,
 };
 
 export function beginReception(): void {
@@ -100,9 +99,7 @@ export function beginReception(): void {
   publish({ phase: 'asking', fault: null });
 }
 
-/** Closes the last letter. */
 export function endReception(fault: InputFault | null): void {
-  decoder().stop();
   publish({ phase: 'off', fault });
 }
 

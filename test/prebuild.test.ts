@@ -3,6 +3,7 @@ import {
   cpSync,
   existsSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   rmSync,
   symlinkSync,
@@ -29,16 +30,17 @@ function run(cwd: string, script: string, ...args: string[]) {
   });
 }
 
+const autolinking = (...args) =>
+  JSON.parse(run(ROOT, 'expo/bin/autolinking', ...args, '--json'));
+
 /** Each package that the native build links, with its Android source folder. */
 function linked(platform: 'android' | 'ios'): Record<string, string> {
-  const ask = (...args) =>
-    JSON.parse(run(ROOT, 'expo/bin/autolinking', ...args, '--json'));
-  const { modules } = ask(
+  const { modules } = autolinking(
     'resolve',
     '-p',
     platform === 'ios' ? 'apple' : platform,
   );
-  const { dependencies } = ask('react-native-config', '-p', platform);
+  const { dependencies } = autolinking('react-native-config', '-p', platform);
   return Object.fromEntries([
     ...Object.values(dependencies).map(({ name, root }) => [
       name,
@@ -107,6 +109,20 @@ describe('Android', () => {
     ]);
   });
 
+  it('compiles every patched package, so that no prebuilt copy is linked', () => {
+    const { modules, configuration } = autolinking('resolve', '-p', 'android');
+    const patched = readdirSync(join(ROOT, 'patches')).map((file) =>
+      file.replace(/\+\d.*/, '').replace('+', '/'),
+    );
+    const prebuilt = modules
+      .filter(({ packageName }) => patched.includes(packageName))
+      .flatMap(({ projects }) => projects)
+      .filter(({ publication }) => publication);
+    expect(configuration.buildFromSource).toEqual(
+      prebuilt.map(({ name }) => name),
+    );
+  });
+
   it('lets a debug build reach Metro', async () => {
     expect(await permissionsOf('debug')).toContain('INTERNET');
     expect(generated('android/app/src/debug/AndroidManifest.xml')).toContain(
@@ -154,6 +170,15 @@ describe('iOS', () => {
     ]);
     expect(info()).toMatch(
       /UsageDescription<\/key>\s*<string>.*hear Morse code.*never recorded/,
+    );
+  });
+
+  it('starts in a scene, as the iOS 27 SDK demands', () => {
+    expect(info()).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+    );
+    expect(IOSConfig.Paths.getAppDelegate(copy).contents).not.toContain(
+      'UIWindow(frame:',
     );
   });
 

@@ -1,13 +1,17 @@
 import { FRAME_MS } from '@/core/decoder/reading';
 import { endOf, paceAt, textSpans } from '@/core/morse/timing';
-import type { InputFault } from '@/core/records/reception';
+import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/reception/input';
 import type {
   AudioInput,
   InputListener,
 } from '@/services/microphone/audioInput';
 
+import { seededRandom } from './random';
+
 const ROOM_DB = -70;
+const TONE_HZ = 600;
 const LEVELS_PER_CHUNK = 5;
+const { PI, sin } = Math;
 
 /** The levels of a message, one for every 20 ms, after a second of quiet. */
 export function levelsOf(text: string, { wpm = 15, overRoomDb = 40 } = {}) {
@@ -18,6 +22,27 @@ export function levelsOf(text: string, { wpm = 15, overRoomDb = 40 } = {}) {
     const on = spans.some((span) => span.startMs <= ms && ms < endOf(span));
     return ROOM_DB + (on ? overRoomDb : 0);
   });
+}
+
+/** Turns levels into sound: hiss at the room's level, and a tone above it. */
+export function createRenderer(sampleRate: number) {
+  const random = seededRandom(1);
+  const frame = (sampleRate * FRAME_MS) / 1000;
+  // Uniform noise with a sine's power in the 50 Hz that one frame resolves.
+  const hiss = 10 ** (ROOM_DB / 20) * Math.sqrt(0.75 * frame);
+  let phase = 0;
+  return (levels: number[]) => {
+    const samples = new Float32Array(levels.length * frame);
+    levels.forEach((db, index) => {
+      if (db < ROOM_DB) return;
+      const tone = db > ROOM_DB ? 10 ** (db / 20) : 0;
+      for (let at = index * frame; at < (index + 1) * frame; at++) {
+        phase += (2 * PI * TONE_HZ) / sampleRate;
+        samples[at] = tone * sin(phase) + hiss * (2 * random() - 1);
+      }
+    });
+    return samples;
+  };
 }
 
 /** An AudioInput that replays stored levels in real time, then a quiet room. */
@@ -37,15 +62,20 @@ export function createReplayInput() {
     async start(listener) {
       clearInterval(timer);
       state.listener = listener;
+      const render = createRenderer(INPUT_SAMPLE_RATE);
       const next = () => state.levels.shift() ?? ROOM_DB;
       timer = setInterval(
-        () => listener.levels(Array.from({ length: LEVELS_PER_CHUNK }, next)),
+        () =>
+          listener.samples(
+            render(Array.from({ length: LEVELS_PER_CHUNK }, next)),
+          ),
         LEVELS_PER_CHUNK * FRAME_MS,
       );
       return null;
     },
     async stop() {
       clearInterval(timer);
+      state.listener?.ended();
       state.listener = null;
     },
   };

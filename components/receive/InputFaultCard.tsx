@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { useCompact } from '@/components/common/useCompact';
-import { needsPermission, type InputFault } from '@/core/records/reception';
+import { needsPermission, type InputFault } from '@/core/reception/input';
 import { colour, space } from '@/theme';
 
 interface Props {

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { Row, stretch } from '@/components/common/Row';
 import { useCompact } from '@/components/common/useCompact';
-import type { ReceptionStatus } from '@/core/records/reception';
+import type { ReceptionStatus } from '@/core/reception/input';
 import { colour, space } from '@/theme';
 
 const LOOKS: Record<ReceptionStatus, readonly [IconName, string]> = {

@@ -1,4 +1,4 @@
-import type { InputFault } from '@/core/records/reception';
+import type { InputFault } from '@/core/reception/input';
 
 /** About how much sound comes at once. Chunks are uneven on a phone. */
 export const CHUNK_MS = 64;
@@ -6,12 +6,10 @@ export const CHUNK_MS = 64;
 export interface InputListener {
   /** Mono, from -1 to 1, at INPUT_SAMPLE_RATE. */
   samples(samples: Float32Array): void;
-  /** Stored levels, one for every 20 ms, in place of samples. */
-  levels(levelsDb: ArrayLike<number>): void;
-  /** Whether a short hole in the sound would cost no letter now. */
-  betweenMessages(): boolean;
   /** No more sound will come. The input still has to be stopped. */
   failed(fault: InputFault): void;
+  /** The capture is closed, and its last samples have been delivered. */
+  ended(): void;
 }
 
 export interface AudioInput {
@@ -21,7 +19,7 @@ export interface AudioInput {
   ask(): Promise<InputFault | null>;
   /** Replaces any capture. Null once sound is flowing, or if overtaken. */
   start(listener: InputListener): Promise<InputFault | null>;
-  /** The listener hears nothing from this call on. Never rejects. */
+  /** Sound that was already captured still reaches the listener. Never rejects. */
   stop(): Promise<void>;
   /** False where there is no way to open them, as in a browser. */
   openSettings(): Promise<boolean>;

@@ -1,4 +1,4 @@
-import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/records/reception';
+import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/reception/input';
 
 import { CHUNK_MS } from './audioInput';
 import type { Driver } from './capture';
@@ -72,7 +72,7 @@ export function createBrowserDriver(): Driver {
 
     async close() {
       tracks.forEach((track) => track.stop());
-      await context?.close();
+      if (context?.state !== 'closed') await context?.close();
     },
 
     faultOf: (error) => REFUSALS[(error as Error).name] ?? 'missing',

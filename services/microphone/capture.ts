@@ -1,13 +1,13 @@
-import type { InputFault } from '@/core/records/reception';
+import type { InputFault } from '@/core/reception/input';
+import { logError } from '@/services/errorLog';
 import type { SerialQueue } from '@/services/serialQueue';
 
 import type { AudioInput, InputListener } from './audioInput';
 
 /** One platform's microphone. Its calls never overlap. */
 export interface Driver {
-  /** `renew` has the capture closed and opened again, for the same listener. */
-  open(listener: InputListener, renew: () => void): Promise<void>;
-  /** Frees whatever `open` took, also after it failed half way. */
+  open(listener: Omit<InputListener, 'ended'>): Promise<void>;
+  /** Delivers the last samples and frees what `open` took, also if that failed. */
   close(): Promise<void>;
   faultOf(error: unknown): InputFault;
 }
@@ -24,16 +24,18 @@ const CHECKS_UNTIL_LOST = 3;
 /** Keeps to one capture or none, and notices one that has dried up. */
 export function createCapture(driver: Driver, queue: SerialQueue): Capture {
   let wanted: InputListener | null = null;
-  let opened = false;
+  let opened: InputListener | null = null;
   let emptyChecks = 0;
   let watchdog: ReturnType<typeof setInterval> | undefined;
 
   async function close(): Promise<void> {
-    if (!opened) return;
-    opened = false;
+    const listener = opened;
+    if (!listener) return;
     clearInterval(watchdog);
     // A capture that the system has ended already refuses to be stopped.
-    await driver.close().catch(() => undefined);
+    await driver.close().catch((error) => logError('microphone.close', error));
+    opened = null;
+    listener.ended();
   }
 
   async function open(listener: InputListener): Promise<InputFault | null> {
@@ -44,19 +46,13 @@ export function createCapture(driver: Driver, queue: SerialQueue): Capture {
     };
     const samples = (chunk: Float32Array): void => {
       emptyChecks = 0;
-      if (wanted === listener) listener.samples(chunk);
+      if (opened === listener) listener.samples(chunk);
     };
-    let renewal: Promise<unknown> | undefined;
-    const renew = (): void => {
-      if (wanted !== listener) return;
-      renewal ??= queue(() => open(listener)).then(
-        (fault) => fault && failed(fault),
-      );
-    };
-    opened = true;
+    opened = listener;
     try {
-      await driver.open({ ...listener, samples, failed }, renew);
+      await driver.open({ samples, failed });
     } catch (error) {
+      logError('microphone.open', error);
       await close();
       return driver.faultOf(error);
     }

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 
+import { logError } from '@/services/errorLog';
 import { sessionQueue } from '@/services/sessionQueue';
 import { enterPlaybackMode } from '@/services/tones/audioSession';
 
@@ -14,7 +15,9 @@ const capture = createCapture(createStudioDriver(), sessionQueue);
 async function leaveRecordingMode(): Promise<void> {
   if (capture.wanted()) return;
   // During a call the change is refused, and the next tone makes it.
-  await enterPlaybackMode().catch(() => undefined);
+  await enterPlaybackMode().catch((error) =>
+    logError('microphone.release', error),
+  );
 }
 
 export const microphone: AudioInput = {
@@ -27,6 +30,9 @@ export const microphone: AudioInput = {
   openSettings: () =>
     Linking.openSettings().then(
       () => true,
-      () => false,
+      (error) => {
+        logError('microphone.settings', error);
+        return false;
+      },
     ),
 };

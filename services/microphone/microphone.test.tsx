@@ -1,6 +1,7 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { AppState, Linking, Platform } from 'react-native';
 
+import { INPUT_SAMPLE_RATE } from '@/core/reception/input';
 import { AudioStudioModule, phone } from '@/test/studioModule';
 
 import { microphone } from '.';
@@ -11,8 +12,7 @@ const { startRecording, stopRecording, requestPermissionsAsync } =
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const newListener = () => ({
   samples: jest.fn(),
-  levels: jest.fn(),
-  betweenMessages: jest.fn(() => false),
+  ended: jest.fn(),
   failed: jest.fn(),
 });
 
@@ -21,14 +21,13 @@ async function settled(promise) {
   return promise;
 }
 
-async function hearMinutes(minutes) {
-  const minute = new Float32Array(60 * 16_000 + 1);
-  for (let i = 0; i < minutes; i++) {
-    phone.hear(minute);
-    listener.samples.mockClear();
-    await wait(500);
-  }
-}
+const tone = (ms) =>
+  Float32Array.from(
+    { length: (ms * INPUT_SAMPLE_RATE) / 1000 },
+    (_, at) => 0.5 * Math.sin((2 * Math.PI * 600 * at) / INPUT_SAMPLE_RATE),
+  );
+const heard = () =>
+  listener.samples.mock.calls.flatMap(([chunk]) => [...chunk]);
 
 let listener;
 
@@ -49,7 +48,6 @@ afterEach(async () => {
 it('streams unprocessed sound, and writes no file', async () => {
   expect(await microphone.start(listener)).toBeNull();
   expect(phone.config).toMatchObject({
-    sampleRate: 16_000,
     channels: 1,
     encoding: 'pcm_16bit',
     streamFormat: 'float32',
@@ -57,23 +55,49 @@ it('streams unprocessed sound, and writes no file', async () => {
     output: { primary: { enabled: false }, compressed: { enabled: false } },
     ios: { audioSession: { mode: 'Measurement' } },
   });
-  const chunks = [Float32Array.of(0.5, -0.25, 0), Float32Array.of(0.125)];
-  chunks.forEach(phone.hear);
-  expect(listener.samples.mock.calls.flat()).toEqual(chunks);
+  phone.hear(tone(200));
+  expect(heard()).toEqual([...tone(200)]);
+});
+
+it('delivers sound ten times a second', async () => {
+  await microphone.start(listener);
+  phone.hear(tone(2000));
+  expect(listener.samples).toHaveBeenCalledTimes(20);
+});
+
+it('delivers the last chunk after Stop, and only then ends', async () => {
+  let heardAtEnd;
+  listener.ended = () => (heardAtEnd = heard());
+  await microphone.start(listener);
+  phone.hear(tone(150));
+  await settled(microphone.stop());
+  expect(heardAtEnd).toEqual([...tone(150)]);
+});
+
+it('leaves no long buffer behind to delay the key', async () => {
+  await microphone.start(listener);
+  await settled(microphone.stop());
+  expect(phone.ioBufferMs).toBeLessThan(22);
+});
+
+it('hears a long dash at full level to its end', async () => {
+  await microphone.start(listener);
+  phone.hear(tone(700));
+  expect(Math.max(...heard().slice(-480))).toBeCloseTo(0.5, 2);
 });
 
 it('gives iOS its speaker back once the session is released, and stays silent after Stop', async () => {
   await microphone.start(listener);
   void microphone.stop();
-  phone.hear(new Float32Array(100));
   await wait(100);
+  phone.hear(tone(100));
   expect(phone.config).toBeNull();
   expect(setAudioModeAsync).not.toHaveBeenCalled();
   await wait(10_000);
   expect(setAudioModeAsync.mock.calls).toEqual(
     ios ? [[expect.objectContaining({ allowsRecording: false })]] : [],
   );
-  expect(listener.samples).not.toHaveBeenCalled();
+  expect(heard()).toEqual([]);
   expect(listener.failed).not.toHaveBeenCalled();
 });
 
@@ -93,7 +117,7 @@ it.each([0, 1, 150])(
       startRecording.mock.calls.length - stopRecording.mock.calls.length,
     ).toBe(1);
     expect(setAudioModeAsync).not.toHaveBeenCalled();
-    phone.hear(new Float32Array(100));
+    phone.hear(tone(100));
     expect(listener.samples).toHaveBeenCalledTimes(1);
   },
 );
@@ -126,7 +150,7 @@ it.each([
 it('reports a capture that dries up with no event', async () => {
   await microphone.start(listener);
   for (let second = 0; second < 10; second++) {
-    phone.hear(new Float32Array(100));
+    phone.hear(tone(100));
     await wait(1000);
   }
   expect(listener.failed).not.toHaveBeenCalled();
@@ -134,23 +158,10 @@ it('reports a capture that dries up with no event', async () => {
   expect(listener.failed).toHaveBeenCalledWith('lost');
 });
 
-it('bounds the iOS buffer by restarting between messages', async () => {
+it('holds no sound in memory while it listens', async () => {
   await microphone.start(listener);
-  await hearMinutes(6);
-  expect(startRecording).toHaveBeenCalledTimes(1);
-  listener.betweenMessages.mockReturnValue(true);
-  await hearMinutes(2);
-  expect(startRecording).toHaveBeenCalledTimes(ios ? 2 : 1);
-  phone.hear(new Float32Array(100));
-  expect(listener.samples).toHaveBeenCalledTimes(1);
-  expect(listener.failed).not.toHaveBeenCalled();
-});
-
-it('restarts iOS within an endless message too, and reports a refusal then', async () => {
-  await microphone.start(listener);
-  phone.refuses = 'ERROR';
-  await hearMinutes(30);
-  expect(listener.failed.mock.calls.flat()).toEqual(ios ? ['busy'] : []);
+  phone.hear(tone(5000));
+  expect(phone.retainedBytes).toBe(0);
 });
 
 it('shows no dialog once permission is granted', async () => {

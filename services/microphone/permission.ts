@@ -2,7 +2,7 @@ import { AudioStudioModule } from '@siteed/expo-audio-studio';
 import type { PermissionResponse } from 'expo';
 import { AppState } from 'react-native';
 
-import type { InputFault } from '@/core/records/reception';
+import type { InputFault } from '@/core/reception/input';
 
 function permission(): Promise<PermissionResponse> {
   return AudioStudioModule.getPermissionsAsync();

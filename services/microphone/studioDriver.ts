@@ -6,9 +6,9 @@ import {
 } from '@siteed/expo-audio-studio';
 import { Platform } from 'react-native';
 
-import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/records/reception';
+import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/reception/input';
 
-import { CHUNK_MS, type InputListener } from './audioInput';
+import { CHUNK_MS } from './audioInput';
 import type { Driver } from './capture';
 
 /** The library's native module, which it exports without a type. */
@@ -70,12 +70,6 @@ const REFUSALS: Readonly<Record<string, InputFault | undefined>> = {
 /** Android opens the stream with a WAV header, which would be heard as a click. */
 const ANDROID_HEADER_SAMPLES = 22;
 
-/**
- * iOS keeps all the sound in memory until the capture stops, 2 MB a minute.
- * So it is restarted: between messages if one ends in time, else regardless.
- */
-const IOS_RENEW_S = { betweenMessages: 5 * 60, regardless: 30 * 60 } as const;
-
 /** iOS ends the session on another thread, after the stop has resolved. */
 const IOS_RELEASE_MS = 200;
 
@@ -83,21 +77,13 @@ export function createStudioDriver(): Driver {
   const recorder: Recorder = AudioStudioModule;
   let subscriptions: { remove(): void }[] = [];
 
-  function overdue(heardS: number, listener: InputListener): boolean {
-    const when = listener.betweenMessages() ? 'betweenMessages' : 'regardless';
-    return Platform.OS === 'ios' && heardS >= IOS_RENEW_S[when];
-  }
-
   return {
-    async open(listener, renew) {
-      const header = Platform.OS === 'android' ? ANDROID_HEADER_SAMPLES : 0;
-      let heard = 0;
+    async open(listener) {
+      let header = Platform.OS === 'android' ? ANDROID_HEADER_SAMPLES : 0;
       subscriptions = [
         recorder.addListener('AudioData', ({ pcmFloat32 }) => {
-          const samples = new Float32Array(pcmFloat32);
-          listener.samples(samples.subarray(heard === 0 ? header : 0));
-          heard += samples.length;
-          if (overdue(heard / INPUT_SAMPLE_RATE, listener)) renew();
+          listener.samples(new Float32Array(pcmFloat32).subarray(header));
+          header = 0;
         }),
         recorder.addListener('onRecordingInterrupted', ({ reason }) => {
           const fault = INTERRUPTIONS[reason];
@@ -108,10 +94,14 @@ export function createStudioDriver(): Driver {
     },
 
     async close() {
-      subscriptions.forEach((subscription) => subscription.remove());
-      await recorder.stopRecording();
-      if (Platform.OS !== 'ios') return;
-      await new Promise((resolve) => setTimeout(resolve, IOS_RELEASE_MS));
+      try {
+        await recorder.stopRecording();
+        if (Platform.OS !== 'ios') return;
+        await new Promise((resolve) => setTimeout(resolve, IOS_RELEASE_MS));
+      } finally {
+        // Only now, because stopping sends the last chunk.
+        subscriptions.forEach((subscription) => subscription.remove());
+      }
     },
 
     faultOf: (error) => REFUSALS[(error as { code: string }).code] ?? 'busy',

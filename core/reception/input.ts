@@ -1,5 +1,8 @@
-/** Holds every pitch that the decoder looks for, in the fewest samples. */
-export const INPUT_SAMPLE_RATE = 16_000;
+/**
+ * The hardware's own rate. iOS makes its buffer 1024 samples long at the rate
+ * asked for, and keeps it afterwards, so a lower rate would delay the key.
+ */
+export const INPUT_SAMPLE_RATE = 48_000;
 
 /** Why the microphone did not start, or stopped without being asked to. */
 export type InputFault =
