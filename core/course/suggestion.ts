@@ -12,6 +12,7 @@ import {
 import {
   ANSWERS_TO_BE_FAMILIAR,
   isDue,
+  leftToMaster,
   masteryOf,
   statsIn,
   type Mastery,
@@ -41,10 +42,10 @@ export interface Suggestion {
 }
 
 /** How many characters make an exercise worth its twenty prompts. */
-const WORTH_IT = { due: 5, notStrong: 6, unsent: 4 } as const;
+const WORTH_IT = { due: 5, weak: 3, unsent: 3 } as const;
 
-/** Someone who is right but slow must not be kept at one level for good. */
-const PASSES_AT_MOST = 2;
+/** After this many at one level, a stubborn character or two can come along. */
+const LISTENS_A_LEVEL = 2;
 
 export function allUnlocked(course: Course): boolean {
   return passes(bestAt(course, LAST_LEVEL, 'lesson'));
@@ -69,11 +70,9 @@ export function suggest(course: Course, today: LocalDate): Suggestion {
   if (met === 0) return lesson;
 
   const known = charactersAt(met);
-  const those = (skill: Skill, ...masteries: Mastery[]): Token[] => {
+  const those = (skill: Skill, mastery: Mastery): Token[] => {
     const stats = statsIn(course.stats, skill);
-    return known.filter((token) =>
-      masteries.includes(masteryOf(stats.get(token))),
-    );
+    return known.filter((token) => masteryOf(stats.get(token)) === mastery);
   };
   /** A step for these characters, if there are enough of them. */
   const step = (
@@ -95,46 +94,46 @@ export function suggest(course: Course, today: LocalDate): Suggestion {
   const lately = sinceLastLesson(course);
   const count = (kind: ExerciseKind, among: readonly Session[]): number =>
     among.filter((session) => session.kind === kind).length;
-  const passedLately = lately.filter(({ accuracy }) => passes(accuracy));
 
   const reading = statsIn(course.stats, 'read');
   const due = known.filter((token) => isDue(reading.get(token), today));
-  const urgent =
+  const persisted = count('listen', lately) >= LISTENS_A_LEVEL;
+  const listening =
     step('listen', 'unread', those('read', 'new')) ||
-    step('listen', 'weak', those('read', 'weak')) ||
+    step(
+      'listen',
+      'weak',
+      those('read', 'weak'),
+      persisted ? WORTH_IT.weak : 1,
+    ) ||
     step('listen', 'due', due, WORTH_IT.due);
-  if (urgent) return urgent;
+  if (listening) return listening;
 
-  const fair = those('read', 'fair');
   const challenge = met - (met % CHALLENGE_EVERY);
-  const wordsOwed =
+  const copying =
     challenge > 0 &&
-    (passes(bestAt(course, challenge, 'copyWords'))
-      ? count('copyWords', course.sessions) === 0 && words('copyWords', 'words')
-      : count('copyWords', lately) === 0 &&
-        words('copyWords', 'challenge', challenge));
-  if (allUnlocked(course)) {
-    const lastKind = course.sessions.at(0)?.kind;
-    const rare = known.filter(
-      (token) => (reading.get(token)?.attempts ?? 0) < ANSWERS_TO_BE_FAMILIAR,
-    );
+    (bestAt(course, challenge, 'copyWords') === null
+      ? words('copyWords', 'challenge', challenge)
+      : count('copyWords', course.sessions) === 0 &&
+        words('copyWords', 'words'));
+  if (!allUnlocked(course)) {
     return (
-      step('listen', 'unfamiliar', rare) ||
-      wordsOwed ||
-      step('listen', 'notStrong', fair) ||
-      (lastKind === 'copyWords' &&
-        (step('send', 'unsent', those('send', 'new', 'weak', 'fair')) ||
-          words('sendWords', 'fist'))) ||
-      words('copyWords', 'speed')
+      step('send', 'unsent', those('send', 'new'), WORTH_IT.unsent) ||
+      copying ||
+      lesson
     );
   }
 
+  const rare = known.filter(
+    (token) => (reading.get(token)?.attempts ?? 0) < ANSWERS_TO_BE_FAMILIAR,
+  );
+  const sending =
+    step('send', 'unsent', leftToMaster(course.stats, 'send')) ||
+    words('sendWords', 'fist');
   return (
-    (count('listen', passedLately) < PASSES_AT_MOST &&
-      step('listen', 'notStrong', fair, WORTH_IT.notStrong)) ||
-    (count('send', lately) === 0 &&
-      step('send', 'unsent', those('send', 'new', 'weak'), WORTH_IT.unsent)) ||
-    wordsOwed ||
-    lesson
+    copying ||
+    step('listen', 'notStrong', leftToMaster(course.stats, 'read')) ||
+    step('listen', 'unfamiliar', rare) ||
+    (lately.at(0)?.kind === 'copyWords' ? sending : words('copyWords', 'speed'))
   );
 }

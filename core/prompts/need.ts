@@ -8,13 +8,13 @@ import {
 } from '@/core/course/mastery';
 import type { CharStat } from '@/core/records/history';
 
-/** Relative weights: a character is drawn in proportion to their sum. */
+/** Relative weights: a character is drawn in proportion to its need. */
 const WEIGHT = {
   /** Not Strong yet. */
   learning: 1,
-  /** When every recent answer was wrong. */
+  /** So many times more, when every recent answer was wrong. */
   missed: 3,
-  /** When it was never asked. This fades over its first answers. */
+  /** Added at first, and fading over its first answers. */
   unfamiliar: 3,
   /** Strong, and its interval has passed. */
   due: 2,
@@ -22,12 +22,15 @@ const WEIGHT = {
   resting: 0.02,
 } as const;
 
+/** More than any record comes to in one sitting. */
+const NEVER_ASKED = 40;
+
 const SLOWEST_MS = 2 * STRONG.underMs;
 const LONGEST_ABSENCE_DAYS = 7;
 
 /** How much a character needs to be asked, from its record in one skill. */
 export function needOf(stat: CharStat | undefined, now: Date): number {
-  if (!stat) return WEIGHT.learning + WEIGHT.unfamiliar;
+  if (!stat) return NEVER_ASKED;
   // The first release kept only the totals.
   const accuracy =
     recentAccuracy(stat) ?? stat.correct / Math.max(1, stat.attempts);
