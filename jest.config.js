@@ -1,4 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+/** Jest's sandbox makes each look-up of a global slow. */
+const sandboxInjectedGlobals = ['Math'];
 
 /** Tests that draw or touch the device (`.test.tsx`) run as each phone. */
 const phone = (platform) => ({
@@ -14,6 +16,7 @@ const phone = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.ts'],
+  sandboxInjectedGlobals,
 });
 
 module.exports = {
@@ -26,8 +29,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
       setupFiles: ['<rootDir>/test/seed.ts'],
-      // Jest's sandbox makes each look-up of a global slow.
-      sandboxInjectedGlobals: ['Math'],
+      sandboxInjectedGlobals,
     },
     phone('ios'),
     phone('android'),

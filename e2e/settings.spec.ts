@@ -25,9 +25,17 @@ test('Chart lists all 36, plays one and lights its path, also full screen', asyn
 
 test('only one thing sounds at a time', async ({ page }) => {
   await openApp(page, 'chart');
+  // Pressed from inside the page, so that a busy machine cannot be too late.
+  await button(page, /^Hear E/).evaluate((tile) => {
+    const watch = setInterval(() => {
+      if (!ear.sounding.file) return;
+      clearInterval(watch);
+      tile.click();
+    }, 20);
+  });
   await button(page, /^Hear 0/).tap();
-  await button(page, /^Hear E/).tap();
-  await page.waitForTimeout(2500);
+  await page.waitForFunction('ear.media.length === 2');
+  await page.waitForTimeout(2000);
   const tones = await hearFile(page);
   expect(tones.length).toBeLessThan(5);
   expect(Math.round(tones.at(-1).durationMs / 4) * 4).toBe(80);

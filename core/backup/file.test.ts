@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { backupOf } from '@/test/backups';
 
 import { backupFile, parseBackup } from './file';
@@ -43,6 +45,12 @@ it.each([
   ],
 ])('reads a file %s', async (_, content) => {
   expect(await parse(content)).toEqual(backup);
+});
+
+it('reads a file of version 1 whole', async () => {
+  const content = readFileSync('test/fixtures/backup-1.json', 'utf8');
+  const { app, version, exportedAt, ...records } = JSON.parse(content);
+  expect(await parse(content)).toMatchObject(records);
 });
 
 it('says that a file is cut short, wherever it is cut', async () => {
