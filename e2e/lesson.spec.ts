@@ -8,6 +8,7 @@ import { fingerOnKey } from './support/finger';
 import { button, expect, openApp, test } from './support/fixtures';
 import { answerLesson, hearPattern, startAndSkip } from './support/learner';
 import { editDatabase, readDatabase } from './support/storage';
+import { tapAnew } from './support/taps';
 
 const figure = (page, name) =>
   expect(page.getByRole('group', { name, exact: true })).toBeVisible();
@@ -56,7 +57,7 @@ test('check 4: 19 of 20, learnt by ear alone, unlocks level 2 for good', async (
     await shows(page, text);
   await button(page, /1× missed/).tap();
   expect(await hearPattern(page)).toBe(heard[0]);
-  await button(page, 'Continue').tap();
+  await tapAnew(button(page, 'Continue'));
   await shows(page, 'Level 2 of 35');
 
   await openApp(page);
@@ -76,7 +77,7 @@ test('checks 5 and 6: 15 of 20 pays 150 XP, keeps the level and extends the stre
   await shows(page, '75%');
   await figure(page, 'Day streak: 4');
   await expect(page.getByText('Level unlocked')).toHaveCount(0);
-  await button(page, 'Continue').tap();
+  await tapAnew(button(page, 'Continue'));
   await shows(page, 'Level 1 of 35');
   for (const name of ['Day streak: 4', 'Total XP: 250', 'XP today: 150'])
     await figure(page, name);
@@ -87,7 +88,7 @@ test('check 7: after three days away the streak is 1', async ({ page }) => {
   await figure(page, 'Day streak: 0');
   await startAndSkip(page);
   await answerLesson(page);
-  await button(page, 'Continue').tap();
+  await tapAnew(button(page, 'Continue'));
   await figure(page, 'Day streak: 1');
 });
 
@@ -165,4 +166,16 @@ test('a call pauses the lesson, and Replay alone costs the XP', async ({
   await finger.pattern(second);
   await shows(page, '2/20');
   await shows(page, '+10 XP');
+});
+
+test('K keyed three times in the introduction, a second apart, is three right tries', async ({
+  page,
+}) => {
+  await openApp(page);
+  await button(page, 'Start lesson').tap();
+  await hearFile(page);
+  const finger = await fingerOnKey(page);
+  await finger.key(...Array(3).fill([240, 80, 80, 80, 240, 1000]).flat());
+  await expect(page.getByTestId('headline')).toHaveText('Correct');
+  await expect(page.getByTestId('reason')).toHaveText(/^3 right tries/);
 });

@@ -17,6 +17,7 @@ import type { Token } from '@/core/morse/table';
 import { paceAt } from '@/core/morse/timing';
 import { promptSource } from '@/core/prompts/sources';
 
+import { hideNotice } from './notice';
 import { saveSession, useSaved } from './saved';
 
 interface Run {
@@ -60,6 +61,8 @@ export const useExerciseRun = create<ExerciseRun>(() => ({
 }));
 
 export function beginExercise(id: string, plan: Plan): void {
+  // An older notice would lie over the prompt.
+  hideNotice();
   useExerciseRun.setState(newRun(id, plan));
 }
 

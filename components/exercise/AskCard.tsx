@@ -81,7 +81,7 @@ export function AskCard(props: Props): ReactElement {
   } as const;
   return (
     <Card tint={tint} style={[styles.card, compact && styles.compact]}>
-      {tint && <VerdictFlash tint={tint} />}
+      <VerdictFlash tint={tint} />
       <Row style={styles.headline}>
         {tint && (
           <Icon

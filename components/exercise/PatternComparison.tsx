@@ -7,11 +7,23 @@ import { Row } from '@/components/common/Row';
 import { SpanBars } from '@/components/common/SpanBars';
 import { useCompact } from '@/components/common/useCompact';
 import { patternOf, type Token } from '@/core/morse/table';
-import { lengthOf, patternSpans, type Span } from '@/core/morse/timing';
+import { endOf, lengthOf, patternSpans, type Span } from '@/core/morse/timing';
 import { colour, space } from '@/theme';
 
 /** The longest pattern of the course, that of zero, in dots. */
 const TRACK_DOTS = 19;
+
+/** A longer pause, as under the exit dialog, would squeeze the marks to nothing. */
+const LONGEST_GAP_MS = 1500;
+
+function closedUp(presses: readonly Span[]): Span[] {
+  let cutMs = 0;
+  return presses.map((press, index) => {
+    const gapMs = index && press.startMs - endOf(presses[index - 1]);
+    cutMs += Math.max(0, gapMs - LONGEST_GAP_MS);
+    return { ...press, startMs: press.startMs - cutMs };
+  });
+}
 
 interface Props {
   /** Null while the character is a secret. */
@@ -31,12 +43,13 @@ export function PatternComparison({
   const { t } = useTranslation('exercise');
   const dot = useCompact() ? 11 : 13;
   const track = TRACK_DOTS * dot;
+  const keyed = closedUp(presses);
   const ideal = patternSpans(target ? patternOf(target) : '', dotMs);
   const dpPerMs =
-    track / Math.max(TRACK_DOTS * dotMs, lengthOf(ideal), lengthOf(presses));
+    track / Math.max(TRACK_DOTS * dotMs, lengthOf(ideal), lengthOf(keyed));
   const rows = [
     ['target', ideal, colour.accent],
-    ['you', presses, tint],
+    ['you', keyed, tint],
   ] as const;
   return (
     <View aria-hidden style={styles.rows}>

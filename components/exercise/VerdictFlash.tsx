@@ -8,14 +8,22 @@ import Animated, {
 
 import { radius } from '@/theme';
 
-/** Floods its card with a colour, then fades. */
+const FLOOD_OPACITY = 0.3;
+
+/**
+ * Floods its card with each verdict's colour, then fades. It stays mounted, so
+ * that the first verdict does not wait for the animation library to load.
+ */
 export function VerdictFlash({
   tint,
 }: {
-  readonly tint: string;
+  readonly tint: string | undefined;
 }): ReactElement {
-  const opacity = useSharedValue(0.3);
-  useEffect(() => opacity.set(withTiming(0, { duration: 600 })), [opacity]);
+  const opacity = useSharedValue(FLOOD_OPACITY);
+  useEffect(
+    () => opacity.set(tint ? withTiming(0, { duration: 600 }) : FLOOD_OPACITY),
+    [tint, opacity],
+  );
   const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View style={[styles.flash, { backgroundColor: tint }, fading]} />

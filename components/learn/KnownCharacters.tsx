@@ -8,7 +8,12 @@ import { Row } from '@/components/common/Row';
 import { Tappable } from '@/components/common/Tappable';
 import { MASTERY_LOOKS } from '@/components/course/looks';
 import { charactersAt } from '@/core/course/curriculum';
-import { MASTERIES, masteryOf, statsIn } from '@/core/course/mastery';
+import {
+  MASTERIES,
+  masteryOf,
+  statsIn,
+  type Mastery,
+} from '@/core/course/mastery';
 import type { CharStat } from '@/core/records/history';
 import type { Token } from '@/core/morse/table';
 import { colour, radius, size, space, wash } from '@/theme';
@@ -18,6 +23,38 @@ interface Props {
   readonly stats: readonly CharStat[];
   readonly onHear: (char: Token) => void;
 }
+
+interface TileProps extends Pick<Props, 'onHear'> {
+  readonly char: Token;
+  readonly mastery: Mastery;
+}
+
+const Tile = memo(function Tile({
+  char,
+  mastery,
+  onHear,
+}: TileProps): ReactElement {
+  const { t } = useTranslation(['learn', 'course']);
+  const { tint, icon } = MASTERY_LOOKS[mastery];
+  return (
+    <Tappable
+      aria-label={t('hearKnown', {
+        char,
+        mastery: t(`course:mastery.${mastery}`),
+      })}
+      onPress={() => onHear(char)}
+      style={[
+        styles.tile,
+        { borderColor: tint, backgroundColor: wash(tint, 0.08) },
+      ]}
+    >
+      <Label kind="title" tint={tint}>
+        {char}
+      </Label>
+      <Icon name={icon} tint={tint} size={11} />
+    </Tappable>
+  );
+});
 
 /** The level's characters, tinted by how well each is read by ear. */
 export const KnownCharacters = memo(function KnownCharacters({
@@ -30,29 +67,14 @@ export const KnownCharacters = memo(function KnownCharacters({
   return (
     <>
       <Row wraps>
-        {charactersAt(level).map((char) => {
-          const mastery = masteryOf(reading.get(char));
-          const { tint, icon } = MASTERY_LOOKS[mastery];
-          return (
-            <Tappable
-              key={char}
-              aria-label={t('hearKnown', {
-                char,
-                mastery: t(`course:mastery.${mastery}`),
-              })}
-              onPress={() => onHear(char)}
-              style={[
-                styles.tile,
-                { borderColor: tint, backgroundColor: wash(tint, 0.08) },
-              ]}
-            >
-              <Label kind="title" tint={tint}>
-                {char}
-              </Label>
-              <Icon name={icon} tint={tint} size={11} />
-            </Tappable>
-          );
-        })}
+        {charactersAt(level).map((char) => (
+          <Tile
+            key={char}
+            char={char}
+            mastery={masteryOf(reading.get(char))}
+            onHear={onHear}
+          />
+        ))}
       </Row>
       <Row wraps aria-hidden style={styles.legend}>
         {MASTERIES.map((mastery) => (

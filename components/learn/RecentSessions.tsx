@@ -13,7 +13,11 @@ import { passes } from '@/core/course/scoring';
 import type { Session } from '@/core/records/history';
 import { colour, space } from '@/theme';
 
-function SessionRow({ session }: { readonly session: Session }): ReactElement {
+const SessionRow = memo(function SessionRow({
+  session,
+}: {
+  readonly session: Session;
+}): ReactElement {
   const { t } = useTranslation();
   const { t: course } = useTranslation('course');
   const passed = passes(session.accuracy);
@@ -37,7 +41,7 @@ function SessionRow({ session }: { readonly session: Session }): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 export const RecentSessions = memo(function RecentSessions({
   sessions,
