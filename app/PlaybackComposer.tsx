@@ -17,9 +17,9 @@ import { Translation } from '@/components/playback/Translation';
 import { textToSave, type Message } from '@/core/morse/message';
 import { writeMorse } from '@/core/morse/writtenMorse';
 import { TOP_WPM, type OutputControls } from '@/core/outputs/outputs';
-import { copyText, saveText } from '@/hooks/textActions';
 import { useOutputs } from '@/hooks/useOutputs';
 import { usePlayback } from '@/hooks/usePlayback';
+import { useTextActions } from '@/hooks/useTextActions';
 import { toggleRepeat, typeDraft, useDraft } from '@/store/draft';
 import { usePlayhead } from '@/store/playhead';
 import { changeSettings, useSaved } from '@/store/saved';
@@ -92,8 +92,10 @@ export function PlaybackComposer(): ReactElement {
   const { text, replaced, refused, repeat } = useDraft();
   const { message, wpm, totalMs, playing, play, stop } = usePlayback();
   const outputs = useOutputs('playback', wpm);
+  const { onCopy, onSave } = useTextActions('typed');
+  const compact = useCompact();
   return (
-    <Card style={useCompact() && styles.tight}>
+    <Card style={compact && styles.tight}>
       <MessageField
         text={text}
         length={message.length}
@@ -146,7 +148,7 @@ export function PlaybackComposer(): ReactElement {
           look="quiet"
           label={t('copyMorse')}
           disabled={totalMs === 0}
-          onPress={() => copyText(writeMorse(message.glyphs))}
+          onPress={() => onCopy(writeMorse(message.glyphs))}
           style={styles.grows}
         />
         <Button
@@ -155,7 +157,7 @@ export function PlaybackComposer(): ReactElement {
           icon="bookmark-outline"
           label={t('common:saveMessage')}
           disabled={message.glyphs.length === 0}
-          onPress={() => saveText(textToSave(text, message), 'typed')}
+          onPress={() => onSave(textToSave(text, message))}
           style={styles.grows}
         />
       </Row>

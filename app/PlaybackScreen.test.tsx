@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { lengthOf } from '@/core/morse/timing';
+import { changeSettings } from '@/store/saved';
 import {
   control,
   lastHeard,
@@ -14,16 +15,23 @@ import {
 
 let repository;
 
+async function type(text) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await wait();
+}
+
+const endings = () => tones.log.played.map(({ ending }) => ending);
+
 beforeEach(async () => {
   repository = await launch();
   await openTab('key');
   await tap('Playback');
-  fireEvent.changeText(screen.getByLabelText('Message'), 'sos');
+  await type('sos');
 });
 
 it('plays at the slider’s speed, and starts again when that changes', async () => {
   await tap('Play');
-  fireEvent(control('Speed', 'slider'), 'accessibilityAction', {
+  fireEvent(control('Speed', 'adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await wait();
@@ -59,4 +67,67 @@ it('saves a typed message, and keeps it on the list if deleting fails', async ()
   ).toBeOnTheScreen();
   await tap('Delete message');
   expect(screen.getByText('No saved messages yet.')).toBeOnTheScreen();
+});
+
+it('lights the letter that sounds, and counts the time down', async () => {
+  expect(screen.getByTestId('play-time')).toHaveTextContent('0:03');
+  await tap('Play');
+  await wait(1200);
+  expect(screen.getByTestId('sounding')).toHaveTextContent('O –––');
+  expect(screen.getByTestId('play-time')).toHaveTextContent('0:01 left');
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 56 });
+  expect(control('Play')).toBeDisabled();
+  await wait(1000);
+  expect(screen.queryByTestId('sounding')).toBeNull();
+  expect(control('Play')).toBeEnabled();
+});
+
+it('stops when the text is edited or a saved message is loaded', async () => {
+  await type('\n\n\n  first');
+  await tap('Save message');
+  await tap('Play');
+  await type('second');
+  await tap('Play');
+  // The row shows its text from the first line that has any.
+  fireEvent.press(screen.getByText('first', { normalizer: (text) => text }));
+  await wait();
+  expect(endings()).toEqual(['stopped', 'stopped']);
+});
+
+it('repeats until Stop, and never after a call', async () => {
+  await tap('Repeat', 'switch');
+  await tap('Play');
+  await wait(3000);
+  await tap('Stop');
+  await tap('Play');
+  await act(async () => tones.interrupt());
+  await wait(9000);
+  expect(endings()).toEqual(['finished', 'stopped', 'interrupted']);
+});
+
+it('shows written Morse as text, and plays a group that is no character as written', async () => {
+  await type('·– / ········');
+  expect(screen.getByTestId('translation')).toHaveTextContent('A ?');
+  expect(screen.getByTestId('unknown-group')).toHaveTextContent('? ••••••••');
+  await tap('Play');
+  expect(lastHeard()).toBe('.-........');
+});
+
+it('says why Playback, the Chart and the previews are silent at volume 0', async () => {
+  const ways = [
+    () => tap('Play'),
+    () =>
+      tap('Back')
+        .then(() => openTab('chart'))
+        .then(() => tap(/^Hear prosign SK, .*End of contact/)),
+    () => openTab('settings').then(() => tap('Buzz', 'radio')),
+  ];
+  for (const play of ways) {
+    await act(() => changeSettings({ volume: 0 }));
+    await play();
+    expect(screen.getByText(/The volume is at 0/)).toBeOnTheScreen();
+    await tap('Turn sound on');
+    expect(await repository.settings()).toMatchObject({ volume: 0.8 });
+    expect(screen.queryByText(/The volume is at 0/)).toBeNull();
+  }
 });

@@ -155,6 +155,7 @@ describe('clips', () => {
           const starts = clipsOf(spans).flatMap((clip) => {
             expect(lengthOf(clip.spans)).toBeLessThan(LONGEST_CLIP_MS + 1);
             expect(clip.totalMs - endOf(clip.spans.at(-1))).toBeGreaterThan(5);
+            expect(clip.fromMs).toBeCloseTo(offsetMs);
             const own = clip.spans.map((span) => span.startMs + offsetMs);
             offsetMs += clip.totalMs + HANDOVER_MS;
             return own;
@@ -169,6 +170,11 @@ describe('clips', () => {
       ),
       { numRuns: 30 },
     );
+  });
+
+  it('hold the pause before a timeline that begins late', () => {
+    const [clip] = clipsOf([{ startMs: 900, durationMs: 60 }]);
+    expect([clip.fromMs, clip.spans[0].startMs]).toEqual([0, 900]);
   });
 
   it.each([

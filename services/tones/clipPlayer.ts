@@ -1,7 +1,7 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
 import { endOf } from '@/core/morse/timing';
-import { isQuietAt, type Clip } from '@/core/tone/clips';
+import { isQuietAt, TAIL_MS, type Clip } from '@/core/tone/clips';
 import { logError } from '@/services/errorLog';
 
 import { timersFrozen } from './timersFrozen';
@@ -10,6 +10,8 @@ import type { Ending } from './toneSource';
 const FADE_STEP_MS = 8;
 /** Lets what a muted player has already rendered play out. */
 const DRAIN_MS = 60;
+/** A file that the system pauses before it has begun reports nothing. */
+const BEGINS_WITHIN_MS = 3000;
 
 export interface ClipPlayer {
   play(): Promise<Ending>;
@@ -24,11 +26,15 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
   // Else iOS ends the audio session after the file, and cuts off the key.
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   player.volume = volume;
-  const lastToneEndsMs = endOf(clip.spans[clip.spans.length - 1]);
+  const overFromMs = Math.max(
+    endOf(clip.spans[clip.spans.length - 1]),
+    clip.totalMs - TAIL_MS,
+  );
   let end: ((ending: Ending) => void) | null = null;
   let failed = false;
   let fadeMs = Infinity;
   let onceLoaded: (() => void) | null = null;
+  let startCheck: ReturnType<typeof setTimeout> | undefined;
 
   /** expo-audio has no interruption event: a pause that we did not ask for is one. */
   function endingIn(status: AudioStatus): Ending | null {
@@ -36,7 +42,7 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
     if (status.didJustFinish) return 'finished';
     const halted = player.paused && !status.playing && !status.isBuffering;
     if (!halted || status.currentTime === 0) return null;
-    const complete = status.currentTime * 1000 >= lastToneEndsMs;
+    const complete = status.currentTime * 1000 >= overFromMs;
     return complete ? 'finished' : 'interrupted';
   }
 
@@ -52,6 +58,7 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
   });
 
   function finish(ending: Ending): void {
+    clearTimeout(startCheck);
     end?.(ending);
     end = null;
   }
@@ -88,6 +95,10 @@ export function loadClip(uri: string, clip: Clip, volume: number): ClipPlayer {
         if (failed) return finish('failed');
         try {
           player.play();
+          startCheck = setTimeout(() => {
+            if (player.paused && player.currentTime === 0)
+              finish('interrupted');
+          }, BEGINS_WITHIN_MS);
         } catch (error) {
           logError('tones.start', error);
           // iOS refuses the audio session during a call.
