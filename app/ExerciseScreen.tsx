@@ -25,6 +25,7 @@ import {
   useExercise,
   type ExerciseInHand,
 } from '@/hooks/useExercise';
+import { useHandAdvice } from '@/hooks/useHandAdvice';
 import { useKey } from '@/hooks/useKey';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { sendToExercise, useExerciseRun } from '@/store/exercise';
@@ -44,16 +45,18 @@ function setScreenReader(screenReader: boolean): void {
   showNotice(`exercise:screenReader${screenReader ? 'On' : 'Off'}`);
 }
 
-function KeyBand({ exercise, limits, paused }: ExerciseInHand): ReactElement {
+function KeyBand({ exercise, outputs, paused }: ExerciseInHand): ReactElement {
   const { height } = useWindowDimensions();
   const controls = useKey(EXERCISE_KEY, paused);
-  const { keyed, keyedAlong } = exercise;
+  const advice = useHandAdvice(
+    exercise.form.unit === 'word' ? 'text' : 'character',
+  );
   return (
     <KeyDeck
       controls={controls}
       height={height * KEY_SHARE_OF_HEIGHT}
-      held={(keyed.downAtMs ?? keyedAlong.downAtMs) !== null}
-      dotMs={limits.dotMs}
+      outputs={outputs}
+      advice={advice}
       disabled={paused}
       moreButtons={<AnswerEdits exercise={exercise} send={sendToExercise} />}
     />

@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
-import { useKeyer } from '@/store/keyer';
+import { sendToKeyer, useKeyer } from '@/store/keyer';
+import { changeSettings } from '@/store/saved';
+import { timesOf } from '@/test/hands';
 import {
   control,
   key,
@@ -15,10 +17,14 @@ import {
   touch,
   wait,
 } from '@/test/phone';
+import { putFinger } from '@/test/touchScreen';
 
+const flatText = (node) =>
+  typeof node === 'string' ? node : node.children.map(flatText).join('');
 const keyedText = () =>
-  screen.getByTestId('keyed-text', { includeHiddenElements: true }).props
-    .children;
+  flatText(screen.getByTestId('keyed-text', { includeHiddenElements: true }));
+const toneLengths = () =>
+  tones.log.keyed.map(({ startMs, stopMs }) => stopMs - startMs);
 const vibrate = jest
   .spyOn(Vibration, 'vibrate')
   .mockImplementation(() => undefined);
@@ -38,9 +44,7 @@ it('reads a dot and a dash as A, lights its path, and saves it trimmed', async (
   await key(60, 80, 300, 400);
   expect(keyedText()).toBe('A ');
   expect(screen.getByLabelText('Morse tree, path to A')).toBeOnTheScreen();
-  expect(
-    tones.log.keyed.map(({ startMs, stopMs }) => stopMs - startMs),
-  ).toEqual([60, 300]);
+  expect(toneLengths()).toEqual([60, 300]);
   await tap('Save message');
   expect(await repository.messages(9)).toMatchObject([
     { text: 'A', source: 'keyed' },
@@ -67,7 +71,7 @@ it('vibrates as the platform can, and only while the setting is on', async () =>
   expect(calls()).toEqual(android ? [1, 0, 0] : [0, 0, 1]);
   touch('Release');
   expect(calls()).toEqual(android ? [1, 1, 0] : [0, 0, 1]);
-  await tap('Key vibration', 'switch');
+  await tap('Vibration', 'switch');
   await keyPattern('.');
   expect(calls()[0] + calls()[2]).toBe(1);
 });
@@ -89,15 +93,115 @@ it.each([
   expect(keyedText()).toBe('');
 });
 
-it('offers the tier that fits a slow hand', async () => {
-  for (let letter = 0; letter < 4; letter++)
-    await key(180, 130, 540, 130, 180, 500);
-  expect(screen.getByText(/dots are long enough/)).toBeOnTheScreen();
-  await tap('Switch to Relaxed');
+it('matches a slow hand in one tap, even after Clear, and can be turned off', async () => {
+  const slow = {
+    dotMs: 150,
+    dashMs: 450,
+    markGapMs: 190,
+    letterGapMs: 600,
+    wordGapMs: 1500,
+  };
+  await key(...timesOf('SOS', slow));
   await tap('Clear');
-  await key(180, 130, 540, 130, 180, 300);
-  expect(keyedText()).toBe('R');
-  expect((await repository.settings()).tier).toBe('relaxed');
+  await key(...timesOf('SOS', slow));
+  expect(keyedText()).toBe('EEE TTT EEE ');
+  expect(screen.getByText(/letters fall apart/)).toBeOnTheScreen();
+  await tap('Match my hand');
+  await key(...timesOf('AN', slow));
+  expect(keyedText()).toBe('SOS AN ');
+  expect(screen.queryByText('Match my hand')).toBeNull();
+  expect((await repository.settings()).hand).toMatchObject({ dotMs: 150 });
+  await tap(/My hand 7 WPM/);
+  expect((await repository.settings()).hand).toBeNull();
+  await tap('Undo');
+  expect(control(/My hand 7 WPM/)).toBeOnTheScreen();
+});
+
+it('undoes Clear, until more keying needs the tree', async () => {
+  await key(60, 80, 300, 400);
+  await tap('Clear');
+  await key(60, 200);
+  await tap('Undo');
+  expect(keyedText()).toBe('A E');
+  await tap('Clear');
+  await key(60, 200, 60, 200, 60, 200);
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+describe('a resting thumb', () => {
+  it.each(['keyed-text', 'tab-chart'])(
+    'on %s leaves the key working',
+    async (place) => {
+      putFinger(place);
+      await key(60, 80, 300, 200);
+      expect([keyedText(), toneLengths()]).toEqual(['A', [60, 300]]);
+    },
+  );
+
+  it('that lands during a press does not hold the key down', async () => {
+    touch('Grant');
+    await wait(30);
+    putFinger('keyed-text');
+    await wait(30);
+    touch('Release');
+    await wait(80);
+    await key(300, 200);
+    expect([keyedText(), toneLengths()]).toEqual(['A', [60, 300]]);
+  });
+});
+
+describe('paddles', () => {
+  beforeEach(() => tap('Paddles'));
+
+  it.each([
+    ['A', 'K ', [240, 80, 240]],
+    ['B', 'C ', [240, 80, 240, 80]],
+  ])(
+    'squeezed by two fingers in mode %s send %s',
+    async (iambicMode, text, lengths) => {
+      await act(() => changeSettings({ iambicMode }));
+      const liftDash = putFinger('paddle-dash');
+      await wait(40);
+      const liftDot = putFinger('paddle-dot');
+      await wait(540);
+      liftDash();
+      liftDot();
+      await wait(1000);
+      expect([keyedText(), toneLengths()]).toEqual([text, lengths]);
+    },
+  );
+
+  it('change sides and speed', async () => {
+    await act(() => changeSettings({ paddlesSwapped: true, paddleWpm: 30 }));
+    expect(
+      screen.getAllByTestId(/^paddle/).map(({ props }) => props.testID),
+    ).toEqual(['paddle-dash', 'paddle-dot']);
+    const lift = putFinger('paddle-dot');
+    await wait(180);
+    lift();
+    await wait(1000);
+    expect([keyedText(), toneLengths()]).toEqual(['S ', [40, 40, 40]]);
+  });
+
+  it('stop for the background, though a finger stays', async () => {
+    putFinger('paddle-dot');
+    await wait(100);
+    await setAppState('background');
+    await wait(2000);
+    expect([keyedText(), toneLengths()]).toEqual(['E ', [80]]);
+  });
+});
+
+it('sounds each quick tap of Dash in full, and saves the letter that is still open', async () => {
+  await tap('Dot and Dash buttons', 'switch');
+  for (let taps = 0; taps < 3; taps++) await tap('Dash');
+  const [first, second] = tones.log.keyed;
+  expect([toneLengths(), second.startMs - first.stopMs]).toEqual([
+    [240, 240, 240],
+    80,
+  ]);
+  await tap('Save message');
+  expect(await repository.messages(9)).toMatchObject([{ text: 'O' }]);
 });
 
 it('does not let Farnsworth change the key’s thresholds', async () => {
@@ -109,9 +213,12 @@ it('does not let Farnsworth change the key’s thresholds', async () => {
 });
 
 it('refuses to save more than 500 characters, and keeps them', async () => {
-  act(() =>
-    useKeyer.setState({ transcript: { text: 'E'.repeat(501), open: '' } }),
-  );
+  act(() => {
+    for (let letter = 0; letter < 501; letter++) {
+      sendToKeyer({ type: 'mark', mark: '.' });
+      sendToKeyer({ type: 'endLetter' });
+    }
+  });
   await tap('Save message');
   expect(screen.getByText(/500 characters at most/)).toBeOnTheScreen();
   expect([await repository.messages(9), keyedText().length]).toEqual([[], 501]);

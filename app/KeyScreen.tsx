@@ -1,5 +1,5 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,47 +9,70 @@ import { CodeTree } from '@/components/common/CodeTree';
 import { DecodedText } from '@/components/common/DecodedText';
 import { GlowHeader } from '@/components/common/GlowHeader';
 import { IconButton } from '@/components/common/IconButton';
+import { NoticeOverlay } from '@/components/common/NoticeBar';
 import { Page } from '@/components/common/Page';
 import { Row, stretch } from '@/components/common/Row';
 import { TextActions } from '@/components/common/TextActions';
 import { useCompact } from '@/components/common/useCompact';
 import { KeyDeck } from '@/components/key/KeyDeck';
-import { RhythmAdvice } from '@/components/key/RhythmAdvice';
-import { RhythmStrip } from '@/components/key/RhythmStrip';
-import { tierAfter, tierDotMs, type Tier } from '@/core/keying/tiers';
-import { textOf, type Sign } from '@/core/morse/signs';
-import { copyText, saveText } from '@/hooks/textActions';
-import { useFreeKeying } from '@/hooks/useFreeKeying';
-import { sendToKeyer } from '@/store/keyer';
-import { changeSettings } from '@/store/saved';
+import { PaddleOptions } from '@/components/key/PaddleOptions';
+import { LETTERS_SHOWN, RhythmStrip } from '@/components/key/RhythmStrip';
+import { matchedWpm } from '@/core/keying/hand/speed';
+import { keyWpmOf } from '@/core/keying/limits';
+import { tierAfter } from '@/core/keying/tiers';
+import {
+  closeLetter,
+  useFreeKeying,
+  useLastLetters,
+  useLitPattern,
+  useShownSigns,
+  useWholeText,
+} from '@/hooks/useFreeKeying';
+import { useHandAdvice } from '@/hooks/useHandAdvice';
+import { useOutputs } from '@/hooks/useOutputs';
+import { useTextActions } from '@/hooks/useTextActions';
+import { unmatchHand } from '@/store/hand';
+import { clearKeyer, sendToKeyer, useKeyer } from '@/store/keyer';
+import { changeSettings, useSaved } from '@/store/saved';
 import { space } from '@/theme';
 
 import { useStack } from './routes';
 
-function chooseTier(tier: Tier): void {
-  void changeSettings({ tier });
+/** Names the limits in use: a tier's, or those of the matched hand. */
+function SpeedChip(): ReactElement {
+  const { t } = useTranslation(['key', 'common']);
+  const tier = useSaved((saved) => saved.settings.tier);
+  const wpm = useSaved((saved) => matchedWpm(saved.settings));
+  const name = t(`common:tiers.${tier}`);
+  return wpm === null ? (
+    <Button
+      key="tier"
+      small
+      look="secondary"
+      label={name}
+      spoken={t('tierChip', { tier: name })}
+      onPress={() => changeSettings({ tier: tierAfter(tier) })}
+    />
+  ) : (
+    <Button
+      key="hand"
+      small
+      look="secondary"
+      icon="close"
+      label={t('hand.chip', { wpm })}
+      spoken={t('hand.chipSpoken', { wpm })}
+      onPress={unmatchHand}
+    />
+  );
 }
 
-const Header = memo(function Header({
-  tier,
-}: {
-  readonly tier: Tier;
-}): ReactElement {
+function Header(): ReactElement {
   const navigation = useStack();
-  const { t } = useTranslation(['key', 'common']);
-  const name = t(`common:tiers.${tier}`);
+  const { t } = useTranslation('key');
   return (
     <GlowHeader
       title={t('title')}
-      left={
-        <Button
-          small
-          look="secondary"
-          label={name}
-          spoken={t('tierChip', { tier: name })}
-          onPress={() => chooseTier(tierAfter(tier))}
-        />
-      }
+      left={<SpeedChip />}
       right={
         <Button
           small
@@ -60,25 +83,41 @@ const Header = memo(function Header({
       }
     />
   );
-});
+}
 
-const KeyedText = memo(function KeyedText({
-  signs,
-  begun,
-}: {
-  readonly signs: readonly Sign[];
-  readonly begun: boolean;
-}): ReactElement {
+function ShownText(): ReactElement {
+  const { t } = useTranslation('key');
+  return (
+    <DecodedText
+      testID="keyed-text"
+      signs={useShownSigns()}
+      placeholder={t('placeholder')}
+    />
+  );
+}
+
+function Actions(): ReactElement {
+  const text = useWholeText();
+  return (
+    <TextActions
+      text={text}
+      canClear={text !== ''}
+      onClear={clearKeyer}
+      {...useTextActions('keyed')}
+    />
+  );
+}
+
+function KeyedText(): ReactElement {
   const { t } = useTranslation('key');
   const compact = useCompact();
+  const begun = useKeyer(
+    ({ closed, open }) => closed.length + open.presses.length > 0,
+  );
   return (
     <>
       <Card style={[styles.text, { height: compact ? 48 : 64 }]}>
-        <DecodedText
-          testID="keyed-text"
-          signs={signs}
-          placeholder={t('placeholder')}
-        />
+        <ShownText />
         <IconButton
           icon="backspace-outline"
           label={t('backspace')}
@@ -86,58 +125,72 @@ const KeyedText = memo(function KeyedText({
           onPress={() => sendToKeyer({ type: 'backspace' })}
         />
       </Card>
-      <TextActions
-        text={textOf(signs)}
-        canClear={begun}
-        onClear={() => sendToKeyer({ type: 'clear' })}
-        onCopy={copyText}
-        onSave={(trimmed) => saveText(trimmed, 'keyed')}
-      />
+      <Actions />
     </>
   );
-});
+}
 
-export function KeyScreen(): ReactElement {
+function LiveTree(): ReactElement {
+  return <CodeTree pattern={useLitPattern()} />;
+}
+
+function LiveStrip(): ReactElement {
+  return <RhythmStrip letters={useLastLetters(LETTERS_SHOWN)} />;
+}
+
+function ClosingButtons(): ReactElement {
   const { t } = useTranslation('key');
-  const keying = useFreeKeying();
-  const { tier, signs, letters, hint } = keying;
+  return (
+    <Row>
+      {(['endLetter', 'space'] as const).map((type) => (
+        <Button
+          key={type}
+          small
+          look="secondary"
+          label={t(type)}
+          onPress={() => closeLetter(type)}
+          style={stretch}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function FreeKey(): ReactElement {
+  const settings = useSaved((saved) => saved.settings);
+  const compact = useCompact();
   const bottomHalf = useWindowDimensions().height / 2 - useBottomTabBarHeight();
   return (
-    <Page>
-      <Header tier={tier} />
-      <KeyedText signs={signs} begun={signs.length > 0 || letters.length > 0} />
+    <KeyDeck
+      controls={useFreeKeying()}
+      outputs={useOutputs('key', keyWpmOf(settings))}
+      advice={useHandAdvice('text')}
+      height={bottomHalf - space.sm}
+      moreButtons={<ClosingButtons />}
+      paddleOptions={
+        !compact && (
+          <PaddleOptions settings={settings} onChange={changeSettings} />
+        )
+      }
+    >
+      <LiveStrip />
+    </KeyDeck>
+  );
+}
+
+/** Each part reads the keyer for itself, so that a press redraws little. */
+export function KeyScreen(): ReactElement {
+  return (
+    <Page placesNotice>
+      <Header />
+      <KeyedText />
       <View style={styles.tree}>
-        <CodeTree pattern={keying.lit} />
-        {hint && (
-          <RhythmAdvice
-            hint={hint}
-            onTier={chooseTier}
-            onDismiss={keying.dismissHint}
-          />
-        )}
+        <View style={styles.untouchable}>
+          <LiveTree />
+        </View>
+        <NoticeOverlay />
       </View>
-      <KeyDeck
-        controls={keying.controls}
-        height={bottomHalf - space.sm}
-        held={keying.held}
-        dotMs={tierDotMs(tier)}
-        moreButtons={
-          <Row>
-            {(['endLetter', 'space'] as const).map((type) => (
-              <Button
-                key={type}
-                small
-                look="secondary"
-                label={t(type)}
-                onPress={() => keying.close(type)}
-                style={stretch}
-              />
-            ))}
-          </Row>
-        }
-      >
-        <RhythmStrip letters={letters} />
-      </KeyDeck>
+      <FreeKey />
     </Page>
   );
 }
@@ -150,4 +203,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   tree: { flex: 1, minHeight: 116 },
+  // On Android, a thumb resting on a view that is taken away loses every finger.
+  untouchable: { flex: 1, pointerEvents: 'none' },
 });

@@ -14,6 +14,7 @@ import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { FaultPage } from '@/components/common/FaultPage';
 import { NoticeContext } from '@/components/common/NoticeBar';
 import { UnsavedContext } from '@/components/common/UnsavedStrip';
+import { TouchSurface } from '@/components/key/TouchSurface';
 import { logCrash, useErrorReport } from '@/hooks/useErrorReport';
 import { useNoticeBar } from '@/hooks/useNoticeBar';
 import { useStartUp } from '@/hooks/useStartUp';
@@ -70,7 +71,9 @@ export function Root(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ErrorBoundary FallbackComponent={Crashed} onError={logCrash}>
           <Notices>
-            <Started />
+            <TouchSurface>
+              <Started />
+            </TouchSurface>
             <Transfer />
           </Notices>
         </ErrorBoundary>

@@ -50,7 +50,7 @@ export interface ExerciseInHand {
 
 const inStore = (): Exercise => useExerciseRun.getState().exercise;
 
-export const EXERCISE_KEY: KeyTarget & { silent(): boolean } = {
+export const EXERCISE_KEY: KeyTarget = {
   accepts: () => !inStore().pause && phaseOf(inStore()) !== 'finished',
   // So that the learner can key along with a correction without cutting it off.
   silent: () => phaseOf(inStore()) === 'verdict',

@@ -1,42 +1,29 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { KeyControls } from '@/core/keying/controls';
 import {
+  allLetters,
+  lastLetters,
   litPattern,
-  shownTranscript,
+  openPattern,
+  shownLetters,
   silenceWaitMs,
-  type KeyedLetter,
   type Keyer,
 } from '@/core/keying/keyer';
-import {
-  rhythmHint,
-  type RhythmFault,
-  type RhythmHint,
-} from '@/core/keying/rhythm';
-import { tierDotMs, type Tier } from '@/core/keying/tiers';
+import { signsOfLetters, type KeyedLetter } from '@/core/keying/letters';
 import { textOf, type Sign } from '@/core/morse/signs';
 import { tokenOf } from '@/core/morse/table';
 import { announce } from '@/services/screenReader';
 import { sendToKeyer, useKeyer } from '@/store/keyer';
-import { useSaved } from '@/store/saved';
 
 import { useKey, type KeyTarget } from './useKey';
 import { useStoreTimer, type Due } from './useStoreTimer';
 
-interface FreeKeying {
-  readonly controls: KeyControls;
-  readonly tier: Tier;
-  readonly held: boolean;
-  readonly signs: readonly Sign[];
-  readonly lit: string;
-  readonly letters: readonly KeyedLetter[];
-  readonly hint: RhythmHint | null;
-  dismissHint(): void;
-  /** Closes the letter by hand, and reads it out. */
-  close(type: 'endLetter' | 'space'): void;
-}
-
-const TARGET: KeyTarget = { accepts: () => true, send: sendToKeyer };
+const TARGET: KeyTarget = {
+  accepts: () => true,
+  send: sendToKeyer,
+};
 
 function silenceDue(keyer: Keyer): Due | null {
   const afterMs = silenceWaitMs(keyer);
@@ -44,34 +31,50 @@ function silenceDue(keyer: Keyer): Due | null {
   return afterMs === null ? null : { afterMs, fire };
 }
 
-function close(type: 'endLetter' | 'space'): void {
-  const { open } = shownTranscript(useKeyer.getState());
-  sendToKeyer({ type });
-  if (open !== '') announce(textOf([tokenOf(open)]));
+/** Runs the Key tab's key, and the timer that shows its silences. */
+export function useFreeKeying(): KeyControls {
+  useStoreTimer(useKeyer, silenceDue);
+  return useKey(TARGET);
 }
 
-export function useFreeKeying(): FreeKeying {
-  const keyer = useKeyer();
-  const { letters } = keyer;
-  const tier = useSaved((saved) => saved.settings.tier);
-  const [dismissed, setDismissed] = useState<RhythmFault | null>(null);
-  const hint = useMemo(() => rhythmHint(letters, tier), [letters, tier]);
+/** Closes the letter by hand, and reads it out. */
+export function closeLetter(type: 'endLetter' | 'space'): void {
+  const pattern = openPattern(useKeyer.getState());
+  sendToKeyer({ type });
+  if (pattern !== '') announce(textOf([tokenOf(pattern)]));
+}
 
-  useEffect(
-    () => sendToKeyer({ type: 'speed', dotMs: tierDotMs(tier) }),
-    [tier],
+/**
+ * One value from the keyer, so that a press draws only what it changed, and in
+ * a render that gives way to the next press.
+ */
+function useDrawn<Value>(select: (keyer: Keyer) => Value): Value {
+  return useDeferredValue(useKeyer(select));
+}
+
+export function useLitPattern(): string {
+  return useDrawn(litPattern);
+}
+
+export function useShownSigns(): readonly Sign[] {
+  return useDrawn(useShallow((keyer) => signsOfLetters(shownLetters(keyer))));
+}
+
+/** What Copy and Save take: the open letter too. */
+export function useWholeText(): string {
+  return useKeyer((keyer) => textOf(signsOfLetters(allLetters(keyer))));
+}
+
+export function useLastLetters(count: number): readonly KeyedLetter[] {
+  const { closed, presses, limits } = useDrawn(
+    useShallow(({ closed, open, limits }) => ({
+      closed,
+      presses: open.presses,
+      limits,
+    })),
   );
-  useStoreTimer(useKeyer, silenceDue);
-
-  return {
-    controls: useKey(TARGET),
-    tier,
-    held: keyer.downAtMs !== null,
-    signs: shownTranscript(keyer).signs,
-    lit: litPattern(keyer),
-    letters,
-    hint: hint?.fault === dismissed ? null : hint,
-    dismissHint: () => setDismissed(hint?.fault ?? null),
-    close,
-  };
+  return useMemo(
+    () => lastLetters({ closed, open: { presses }, limits }, count),
+    [closed, presses, limits, count],
+  );
 }

@@ -1,120 +1,103 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import type { KeyControls } from '@/core/keying/controls';
+import type { KeyControls, KeyKind } from '@/core/keying/controls';
 import type { KeyEvent } from '@/core/keying/events';
+import { keyLimitsOf, keyWpmOf, paddleWpmOf } from '@/core/keying/limits';
 import { tierDotMs } from '@/core/keying/tiers';
-import type { MorseMark } from '@/core/morse/table';
-import { patternSpans } from '@/core/morse/timing';
-import { watchScreenReader } from '@/services/screenReader';
-import { watchSpaceBar } from '@/services/spaceBar';
+import { dotMsAt } from '@/core/morse/timing';
+import { outputsFor } from '@/core/outputs/outputs';
+import { createInstrument } from '@/services/key/instrument';
+import { watchKeyboard } from '@/services/key/keyboard';
 import { tones } from '@/services/tones';
-import { startVibration, stopVibration } from '@/services/vibration';
+import { sendToHandWatch } from '@/store/hand';
 import { changeSettings, useSaved } from '@/store/saved';
 
 import { useForeground } from './useForeground';
+import { useScreenReader } from './useScreenReader';
 
 /** Where a key's events go. Must be the same object at every render. */
 export interface KeyTarget {
   accepts(): boolean;
+  /** While true, presses are sent but drive no output, and cut no sound short. */
+  silent?(): boolean;
   send(event: KeyEvent): void;
 }
 
-type Holder = 'touch' | 'spaceBar';
-
-interface Contact {
-  down(holder: Holder, atMs: number): void;
-  up(holder: Holder, atMs: number): void;
-  cancel(): void;
+function chooseKind(kind: KeyKind): void {
+  void changeSettings({
+    paddles: kind === 'paddles',
+    keyButtons: kind === 'buttons',
+  });
 }
 
-/** Touch and space bar close one contact, so an overlap is one element. */
-function createContact(target: KeyTarget): Contact {
-  const holders = new Set<Holder>();
-  const open = (event: KeyEvent): void => {
-    tones.keyUp();
-    stopVibration();
-    target.send(event);
-  };
-  return {
-    down(holder, atMs) {
-      if (holders.has(holder) || !target.accepts()) return;
-      if (holders.add(holder).size > 1) return;
-      // Sound first: nothing that renders may come between finger and tone.
-      tones.keyDown();
-      if (useSaved.getState().settings.vibration) startVibration();
-      target.send({ type: 'down', atMs });
-    },
-    up(holder, atMs) {
-      if (holders.delete(holder) && holders.size === 0)
-        open({ type: 'up', atMs });
-    },
-    cancel() {
-      if (holders.size === 0) return;
-      holders.clear();
-      open({ type: 'cancel' });
-    },
-  };
-}
-
-function sendMark(target: KeyTarget, mark: MorseMark): void {
-  const { settings } = useSaved.getState();
-  if (!target.accepts()) return;
-  if (settings.keySound) {
-    void tones.play(patternSpans(mark, tierDotMs(settings.tier)), settings);
-  }
-  target.send({ type: 'mark', mark });
-}
-
-/** Joins a key to sound, vibration and the space bar while it is on screen. */
+/** Joins a key to the outputs and the keyboard while it is on screen. */
 export function useKey(target: KeyTarget, suspended = false): KeyControls {
   const settings = useSaved((saved) => saved.settings);
-  const { toneStyle, frequencyHz, keySound, vibration } = settings;
-  const volume = keySound ? settings.volume : 0;
-  const [screenReader, setScreenReader] = useState(false);
-  const buttons = screenReader || settings.keyButtons;
+  const { toneStyle, frequencyHz, iambicMode, paddlesSwapped } = settings;
+  const volume = settings.keySound ? settings.volume : 0;
+  const { dashFromMs } = keyLimitsOf(settings);
+  const screenReader = useScreenReader();
+  const timedKind = settings.paddles ? 'paddles' : 'straight';
+  const kind = screenReader || settings.keyButtons ? 'buttons' : timedKind;
+  const dotMs =
+    kind === 'paddles'
+      ? dotMsAt(paddleWpmOf(settings))
+      : tierDotMs(settings.tier);
   const focused = useIsFocused();
   const live = useForeground() && focused && !suspended;
-  const contact = useMemo(() => createContact(target), [target]);
 
-  useEffect(() => watchScreenReader(setScreenReader), []);
+  const instrument = useMemo(
+    () =>
+      createInstrument({
+        mode: iambicMode,
+        dotMs,
+        swapped: paddlesSwapped,
+        accepts: () => live && target.accepts(),
+        outputs() {
+          const now = useSaved.getState().settings;
+          return target.silent?.()
+            ? null
+            : outputsFor(now, 'key', keyWpmOf(now));
+        },
+        send(event) {
+          // Keying along with a prompt shows the prompt's rhythm, not the hand's.
+          const ownRhythm = !target.silent?.();
+          target.send(event);
+          sendToHandWatch(ownRhythm ? event : { type: 'cancel' });
+        },
+      }),
+    [target, live, iambicMode, dotMs, paddlesSwapped],
+  );
 
   useEffect(() => {
     if (!live) return undefined;
     tones.wakeKey({ toneStyle, frequencyHz, volume });
-    const unwatch = tones.onInterruption(contact.cancel);
-    return () => {
-      unwatch();
-      tones.restKey();
-    };
-  }, [live, toneStyle, frequencyHz, volume, contact]);
+    return tones.restKey;
+  }, [live, toneStyle, frequencyHz, volume]);
 
   useEffect(() => {
-    if (!live || buttons) return undefined;
-    const unwatch = watchSpaceBar({
-      down: (atMs) => contact.down('spaceBar', atMs),
-      up: (atMs) => contact.up('spaceBar', atMs),
-      cancel: contact.cancel,
-    });
+    if (!live) return undefined;
+    const unwatchCalls = tones.onInterruption(instrument.cancel);
+    const unwatchKeys =
+      kind === 'buttons' ? null : watchKeyboard(kind === 'paddles', instrument);
     return () => {
-      unwatch();
-      contact.cancel();
+      unwatchCalls();
+      unwatchKeys?.();
+      instrument.cancel();
     };
-  }, [live, buttons, contact]);
+  }, [live, kind, instrument]);
 
   return useMemo(
     () => ({
-      buttons,
-      buttonsForced: screenReader,
-      sound: keySound,
-      vibration,
-      down: (atMs) => live && contact.down('touch', atMs),
-      up: (atMs) => contact.up('touch', atMs),
-      cancel: contact.cancel,
-      mark: (mark) => sendMark(target, mark),
-      toggle: (name) =>
-        void changeSettings({ [name]: !useSaved.getState().settings[name] }),
+      kind,
+      kindForced: screenReader,
+      paddlesSwapped,
+      dashFromMs,
+      contacts: instrument,
+      mark: instrument.mark,
+      choose: chooseKind,
     }),
-    [buttons, screenReader, keySound, vibration, live, contact, target],
+    [kind, screenReader, paddlesSwapped, dashFromMs, instrument],
   );
 }

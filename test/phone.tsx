@@ -6,11 +6,13 @@ import { patternKeyed } from '@/core/morse/timing';
 import { openRepository } from '@/services/storage';
 import { tones as toneSource } from '@/services/tones';
 import { useDraft } from '@/store/draft';
+import { useHandWatch } from '@/store/hand';
 import { sendToKeyer } from '@/store/keyer';
 import { hideNotice } from '@/store/notice';
 
 import { createMemoryRepository } from './memoryRepository';
 import type { createRecordingTones } from './recordingTones';
+import { cancelFingers, putFinger } from './touchScreen';
 
 export const tones = toneSource as ReturnType<typeof createRecordingTones>;
 
@@ -22,6 +24,7 @@ beforeEach(() => {
   tones.reset();
   hideNotice();
   sendToKeyer({ type: 'clear' });
+  useHandWatch.setState(useHandWatch.getInitialState());
   useDraft.setState(useDraft.getInitialState());
   AppState.currentState = 'active';
   AppState.addEventListener = (_, listener) => {
@@ -65,14 +68,13 @@ export async function openTab(name) {
   await wait();
 }
 
-/** The hardware's clock counts from boot, and is not the wall clock. */
-export function touch(phase, timestamp = Date.now() % 1e9) {
-  act(
-    () =>
-      void screen
-        .getByTestId('key')
-        .props[`onResponder${phase}`]({ nativeEvent: { timestamp } }),
-  );
+let lift;
+
+/** One finger on the straight key. */
+export function touch(phase: 'Grant' | 'Release' | 'Terminate', timestamp?) {
+  if (phase === 'Grant') lift = putFinger('key', timestamp);
+  else if (phase === 'Release') lift(timestamp);
+  else cancelFingers();
 }
 
 /** Holds and rests in turn, for these times. */

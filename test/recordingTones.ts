@@ -31,6 +31,17 @@ export function createRecordingTones() {
       log.keyed.push({ startMs: Date.now(), stopMs: null });
     },
     keyUp: () => void (log.keyed.at(-1).stopMs = Date.now()),
+    keyElement(durationMs, gapAfterMs) {
+      end?.('stopped');
+      const startMs = Math.max(Date.now(), log.keyed.at(-1)?.freeAtMs ?? 0);
+      const stopMs = startMs + durationMs;
+      const tone = { startMs, stopMs, freeAtMs: stopMs + gapAfterMs };
+      log.keyed.push(tone);
+      return () => {
+        if (startMs > Date.now())
+          log.keyed = log.keyed.filter((other) => other !== tone);
+      };
+    },
     onInterruption(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,41 +1,58 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCompact } from '@/components/common/useCompact';
+import type { KeyControls } from '@/core/keying/controls';
+import type { HandOffer } from '@/core/keying/hand/advice';
+import type { OutputControls } from '@/core/outputs/outputs';
 import { size, space } from '@/theme';
 
+import { ADVICE_HEIGHT, HandAdvice } from './HandAdvice';
 import { KeyToggles } from './KeyToggles';
 import { MarkButtons } from './MarkButtons';
-import { StraightKey, type KeyProps } from './StraightKey';
+import { Paddles } from './Paddles';
+import { StraightKey } from './StraightKey';
 
-interface Props extends KeyProps {
+const TOGGLES_HEIGHT = size.touch + space.sm;
+
+interface Props {
+  readonly controls: KeyControls;
+  readonly outputs: OutputControls;
   /** The key's own height. It gives way when the screen is too short. */
   readonly height: number;
+  readonly disabled?: boolean;
+  readonly advice?: HandOffer | null;
   /** Shown under the Dot and Dash buttons. */
   readonly moreButtons?: ReactNode;
+  /** Shown over the paddles. */
+  readonly paddleOptions?: ReactNode;
+  /** Drawn along the top of the straight key. */
+  readonly children?: ReactNode;
 }
 
-/** The key, or the buttons that stand in for it, with its toggles. */
-export function KeyDeck({ height, moreButtons, ...key }: Props): ReactElement {
-  const compact = useCompact();
-  const { controls, disabled } = key;
-  const togglesHeight = compact ? 0 : size.touch + space.md;
+/** The straight key, the paddles or the buttons, under their toggles. */
+export function KeyDeck(props: Props): ReactElement {
+  const { controls, disabled, advice, children } = props;
+  const { kind } = controls;
   return (
-    <View
-      style={[
-        styles.deck,
-        compact && styles.beside,
-        { height: height + togglesHeight },
-      ]}
-    >
-      <KeyToggles controls={controls} stacked={compact} />
-      {controls.buttons ? (
-        <MarkButtons onMark={controls.mark} disabled={disabled}>
-          {moreButtons}
-        </MarkButtons>
-      ) : (
-        <StraightKey {...key} />
-      )}
+    <View style={[styles.deck, { height: props.height + TOGGLES_HEIGHT }]}>
+      <KeyToggles controls={controls} outputs={props.outputs} />
+      {kind === 'paddles' && props.paddleOptions}
+      <View style={styles.key}>
+        {kind === 'straight' && (
+          <StraightKey controls={controls} disabled={disabled}>
+            {advice ? <View style={{ height: ADVICE_HEIGHT }} /> : children}
+          </StraightKey>
+        )}
+        {kind === 'paddles' && (
+          <Paddles controls={controls} disabled={disabled} />
+        )}
+        {kind === 'buttons' ? (
+          <MarkButtons onMark={controls.mark} disabled={disabled} />
+        ) : (
+          advice && <HandAdvice {...advice} />
+        )}
+      </View>
+      {kind === 'buttons' && props.moreButtons}
     </View>
   );
 }
@@ -43,8 +60,8 @@ export function KeyDeck({ height, moreButtons, ...key }: Props): ReactElement {
 const styles = StyleSheet.create({
   deck: {
     flexShrink: 1,
-    gap: space.md,
-    minHeight: 3 * size.touch + 2 * space.sm,
+    gap: space.sm,
+    minHeight: TOGGLES_HEIGHT + 3 * size.touch,
   },
-  beside: { flexDirection: 'row-reverse', gap: space.sm },
+  key: { flex: 1 },
 });

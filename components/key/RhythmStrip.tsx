@@ -5,24 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { Row, stretch } from '@/components/common/Row';
 import { SpanBars } from '@/components/common/SpanBars';
-import type { KeyedLetter } from '@/core/keying/keyer';
-import { measuredWpm } from '@/core/keying/rhythm';
+import { measuredWpm } from '@/core/keying/hand/speed';
+import type { KeyedLetter } from '@/core/keying/letters';
 import { UNKNOWN_MARK } from '@/core/morse/signs';
 import { tokenOf } from '@/core/morse/table';
 import { patternSpans } from '@/core/morse/timing';
 import { colour, space } from '@/theme';
 
 const DOT = 6;
-const LETTERS_SHOWN = 6;
+export const LETTERS_SHOWN = 6;
 /** A run of presses that never closes is drawn from its end. */
 const PRESSES_SHOWN = 12;
 
 const Letter = memo(function Letter({
-  letter,
-}: {
-  readonly letter: KeyedLetter;
-}): ReactElement {
-  const { pattern, presses, dotMs } = letter;
+  pattern,
+  presses,
+  limits: { dotMs },
+}: KeyedLetter): ReactElement {
   const char = tokenOf(pattern);
   const tint = char === null ? colour.wrong : colour.earned;
   const bars = { dpPerMs: DOT / dotMs, thickness: DOT };
@@ -48,8 +47,7 @@ export const RhythmStrip = memo(function RhythmStrip({
   readonly letters: readonly KeyedLetter[];
 }): ReactElement {
   const { t } = useTranslation(['key', 'common']);
-  const shown = letters.slice(-LETTERS_SHOWN);
-  const wpm = measuredWpm(shown);
+  const wpm = measuredWpm(letters);
   return (
     <View style={styles.strip}>
       <Row>
@@ -65,8 +63,8 @@ export const RhythmStrip = memo(function RhythmStrip({
       </Row>
       <View style={styles.window}>
         <View style={styles.letters}>
-          {shown.map((letter, index) => (
-            <Letter key={index} letter={letter} />
+          {letters.map((letter, index) => (
+            <Letter key={letter.presses[0].startMs || index} {...letter} />
           ))}
         </View>
       </View>
@@ -75,10 +73,10 @@ export const RhythmStrip = memo(function RhythmStrip({
 });
 
 const styles = StyleSheet.create({
-  strip: { gap: space.xs },
+  strip: { paddingTop: space.sm, paddingHorizontal: space.md },
   // The newest letter stays in view, and the oldest slide off to the left.
   window: {
-    height: 40,
+    height: 38,
     flexDirection: 'row',
     justifyContent: 'flex-end',
     overflow: 'hidden',

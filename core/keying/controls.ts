@@ -1,16 +1,33 @@
 import type { MorseMark } from '@/core/morse/table';
 
+/** What a finger presses: the straight key, or one of the two paddles. */
+export type Lever = 'key' | 'left' | 'right';
+
+/** What stands in the key's place. */
+export type KeyKind = 'straight' | 'paddles' | 'buttons';
+
+/** A holder is a finger or a keyboard key. Times are the input events' own. */
+export interface Contacts {
+  down(lever: Lever, holder: string | number, atMs: number): void;
+  up(lever: Lever, holder: string | number, atMs: number): void;
+  cancel(): void;
+  isHeld(lever: Lever): boolean;
+  /** Reports each change of `isHeld`. Returns the undo. */
+  watch(onChange: () => void): () => void;
+}
+
 /** What the drawn key is given: its state, and where its touches go. */
 export interface KeyControls {
-  /** Dot and Dash buttons stand in for the key. */
-  readonly buttons: boolean;
-  /** A screen reader is on, so they cannot be switched off. */
-  readonly buttonsForced: boolean;
-  readonly sound: boolean;
-  readonly vibration: boolean;
-  down(atMs: number): void;
-  up(atMs: number): void;
-  cancel(): void;
+  readonly kind: KeyKind;
+  /** A screen reader is on, so the Dot and Dash buttons cannot be left. */
+  readonly kindForced: boolean;
+  readonly paddlesSwapped: boolean;
+  readonly dashFromMs: number;
+  readonly contacts: Contacts;
   mark(mark: MorseMark): void;
-  toggle(setting: 'keySound' | 'vibration' | 'keyButtons'): void;
+  choose(kind: KeyKind): void;
+}
+
+export function paddleMark(lever: Lever, swapped: boolean): MorseMark {
+  return (lever === 'left') === swapped ? '-' : '.';
 }

@@ -1,23 +1,24 @@
 import type { Sign } from '@/core/morse/signs';
 import type { MorseMark } from '@/core/morse/table';
-import { endOf, patternSpans, type Span } from '@/core/morse/timing';
+import { DOTS_PER, endOf, patternSpans } from '@/core/morse/timing';
+
+import { isBounce, type KeyEvent } from './events';
 import {
-  EMPTY_TRANSCRIPT,
-  transcribe,
-  type CodeElement,
-} from '@/core/morse/transcript';
+  readLetters,
+  readPattern,
+  signsOfLetters,
+  type Press,
+} from './letters';
+import type { Gap, KeyLimits } from './limits';
 
-import type { KeyEvent } from './events';
-import type { KeyLimits } from './limits';
-
-/** The presses made so far for one prompt of an exercise. */
+/** The presses made so far for one prompt, or for the Key tab's open letter. */
 export interface KeyedAnswer {
-  readonly presses: readonly Span[];
+  readonly presses: readonly Press[];
   readonly downAtMs: number | null;
   /** Made with the Dot and Dash buttons, so no silence ends it. */
   readonly untimed: boolean;
-  /** The gap that End letter or Space has put before the next button. */
-  readonly nextGapMs: number | null;
+  /** What comes before the next press, however long that takes. */
+  readonly nextGap?: Gap;
 }
 
 /** The buttons that go with Dot and Dash. */
@@ -29,8 +30,43 @@ export const NOTHING_KEYED: KeyedAnswer = {
   presses: [],
   downAtMs: null,
   untimed: false,
-  nextGapMs: null,
 };
+
+const IDEAL_GAP_DOTS: Readonly<Record<Gap, number>> = {
+  mark: 1,
+  letter: DOTS_PER.letterGap,
+  word: DOTS_PER.wordGap,
+};
+
+function beginPress(answer: KeyedAnswer, atMs: number): KeyedAnswer {
+  const { presses, untimed } = answer;
+  if (untimed) return { ...NOTHING_KEYED, downAtMs: atMs };
+  const last = presses.at(-1);
+  if (!last || !isBounce(atMs - endOf(last))) {
+    return { ...answer, downAtMs: atMs };
+  }
+  return {
+    untimed,
+    presses: presses.slice(0, -1),
+    downAtMs: last.startMs,
+    nextGap: last.gapBefore,
+  };
+}
+
+function addMark(
+  { presses, nextGap: gapBefore = 'mark' }: KeyedAnswer,
+  mark: MorseMark,
+  dotMs: number,
+): KeyedAnswer {
+  const last = presses.at(-1);
+  const fromMs = last ? endOf(last) + IDEAL_GAP_DOTS[gapBefore] * dotMs : 0;
+  const [span] = patternSpans(mark, dotMs, fromMs);
+  return {
+    presses: [...presses, { ...span, mark, gapBefore }],
+    downAtMs: null,
+    untimed: true,
+  };
+}
 
 /** An event that does not apply returns the very same answer. */
 export function stepKeyedAnswer(
@@ -38,59 +74,45 @@ export function stepKeyedAnswer(
   event: KeyEvent | AnswerEdit,
   limits: KeyLimits,
 ): KeyedAnswer {
-  const { presses, downAtMs, untimed, nextGapMs } = answer;
+  const { presses, downAtMs, nextGap } = answer;
   switch (event.type) {
     case 'down':
-      return { ...(untimed ? NOTHING_KEYED : answer), downAtMs: event.atMs };
+      return downAtMs === null ? beginPress(answer, event.atMs) : answer;
     case 'up': {
       if (downAtMs === null) return answer;
-      const press = { startMs: downAtMs, durationMs: event.atMs - downAtMs };
-      return { ...answer, presses: [...presses, press], downAtMs: null };
+      const durationMs = event.atMs - downAtMs;
+      const press = { startMs: downAtMs, durationMs, gapBefore: nextGap };
+      return { ...NOTHING_KEYED, presses: [...presses, press] };
     }
-    case 'cancel':
-      return downAtMs === null ? answer : { ...answer, downAtMs: null };
-    case 'mark': {
-      const last = presses.at(-1);
-      const fromMs = last ? endOf(last) + (nextGapMs ?? limits.dotMs) : 0;
-      const added = patternSpans(event.mark, limits.dotMs, fromMs);
-      return {
-        ...NOTHING_KEYED,
-        presses: [...presses, ...added],
-        untimed: true,
-      };
+    case 'cancel': {
+      const { fromMs = Infinity } = event;
+      const kept = presses.filter(({ startMs }) => startMs < fromMs);
+      return downAtMs === null && kept.length === presses.length
+        ? answer
+        : { ...answer, presses: kept, downAtMs: null };
     }
+    case 'mark':
+      return addMark(answer, event.mark, limits.dotMs);
     case 'backspace':
-      return nextGapMs === null
-        ? { ...answer, presses: presses.slice(0, -1) }
-        : { ...answer, nextGapMs: null };
+      return nextGap
+        ? { ...answer, nextGap: undefined }
+        : { ...answer, presses: presses.slice(0, -1) };
     case 'endLetter':
-      return { ...answer, nextGapMs: limits.letterFromMs + limits.dotMs };
+      return { ...answer, nextGap: 'letter' };
     case 'space':
-      return { ...answer, nextGapMs: limits.wordFromMs + 2 * limits.dotMs };
+      return { ...answer, nextGap: 'word' };
   }
-}
-
-function markAt(press: Span, limits: KeyLimits): MorseMark {
-  return press.durationMs < limits.dashFromMs ? '.' : '-';
 }
 
 /** The answer as one character: a pause inside it never splits it. */
 export function answerPattern(answer: KeyedAnswer, limits: KeyLimits): string {
-  return answer.presses.map((press) => markAt(press, limits)).join('');
+  return readPattern(answer.presses, limits);
 }
 
 /** The answer as text, parted into letters and words by its pauses. */
 export function answerSigns(
-  { presses }: KeyedAnswer,
+  answer: KeyedAnswer,
   limits: KeyLimits,
 ): readonly Sign[] {
-  const elements = presses.flatMap((press, index): CodeElement[] => {
-    const mark = markAt(press, limits);
-    const next = presses[index + 1];
-    if (!next) return [mark, ' '];
-    const gapMs = next.startMs - endOf(press);
-    if (gapMs >= limits.wordFromMs) return [mark, '/'];
-    return gapMs >= limits.letterFromMs ? [mark, ' '] : [mark];
-  });
-  return elements.reduce(transcribe, EMPTY_TRANSCRIPT).signs;
+  return signsOfLetters(readLetters(answer.presses, limits));
 }

@@ -4,25 +4,47 @@ import { endOf, paceAt, textSpans } from '@/core/morse/timing';
 import { seededRandom } from '@/test/random';
 
 import {
+  answerPattern,
+  answerSigns,
+  NOTHING_KEYED,
+  stepKeyedAnswer,
+} from './keyedAnswer';
+import {
+  allLetters,
   litPattern,
   newKeyer,
-  shownTranscript,
+  shownLetters,
   silenceWaitMs,
   stepKeyer,
 } from './keyer';
-import { measuredWpm, rhythmHint } from './rhythm';
-import { TIER_WPM, tierDotMs, TIERS } from './tiers';
+import { signsOfLetters } from './letters';
+import { keyLimitsOf } from './limits';
+import { TIER_WPM, TIERS } from './tiers';
 
-const eventOf = (event) =>
-  typeof event === 'string' ? { type: event } : event;
-const run = (keyer, ...events) =>
-  events.flat().map(eventOf).reduce(stepKeyer, keyer);
-const standard = (...events) => run(newKeyer(80), ...events);
+const STANDARD = keyLimitsOf({ tier: 'standard' });
+const relaxed = (from) => ({
+  type: 'limits',
+  limits: keyLimitsOf({ tier: 'relaxed' }),
+  from,
+});
+const [dot, dash] = [...'.-'].map((mark) => ({ type: 'mark', mark }));
+
+const eventsOf = (events) =>
+  events
+    .flat()
+    .map((event) => (typeof event === 'string' ? { type: event } : event));
+const run = (keyer, ...events) => eventsOf(events).reduce(stepKeyer, keyer);
+const standard = (...events) => run(newKeyer(STANDARD), ...events);
+const answerOf = (...events) =>
+  eventsOf(events).reduce(
+    (answer, event) => stepKeyedAnswer(answer, event, STANDARD),
+    NOTHING_KEYED,
+  );
 const keyed = (...timesMs) =>
   timesMs.map((atMs, i) => ({ type: i % 2 ? 'up' : 'down', atMs }));
-const textOf = (keyer) =>
-  shownTranscript(keyer)
-    .signs.map((sign) => sign ?? '?')
+const textOf = (keyer, lettersOf = shownLetters) =>
+  signsOfLetters(lettersOf(keyer))
+    .map((sign) => sign ?? '?')
     .join('');
 
 /** Keys text with each press and gap passed through `shape`. */
@@ -51,7 +73,7 @@ it.each(TIERS)(
         fc.constantFrom(0, 100),
         (text, seed, lateMs) => {
           const random = seededRandom(seed);
-          let keyer = newKeyer(tierDotMs(tier));
+          let keyer = newKeyer(keyLimitsOf({ tier }));
           let nowMs = 0;
           const runTimersUntil = (untilMs) => {
             for (
@@ -147,12 +169,7 @@ it('keeps the last letter lit until the next press', () => {
 it('closes the open letter under the old tier when the tier changes', () => {
   expect(
     textOf(
-      standard(
-        keyed(0, 200),
-        { type: 'speed', dotMs: 120 },
-        keyed(210, 410),
-        'silence',
-      ),
+      standard(keyed(0, 200), relaxed('next'), keyed(210, 410), 'silence'),
     ),
   ).toBe('TE');
 });
@@ -173,66 +190,121 @@ it('backspaces a letter with the space that a pause added, so the word goes on',
     run(words, 'backspace'),
     run(words, 'backspace', 'backspace', 'backspace'),
   ];
-  expect(erased.map(textOf)).toEqual(['A ', 'A', '']);
+  expect(erased.map((keyer) => textOf(keyer))).toEqual(['A ', 'A', '']);
   expect(erased.map(litPattern)).toEqual(['.-', '.-', '']);
 });
 
 it('takes Dot and Dash buttons with no time limit', () => {
-  const [dot, dash] = [...'.-'].map((mark) => ({ type: 'mark', mark }));
   expect(silenceWaitMs(standard(dot))).toBeNull();
   expect(
     textOf(standard(dot, dash, 'endLetter', dash, 'space', dot, 'endLetter')),
   ).toBe('AT E');
 });
 
-describe('the rhythm coach', () => {
-  const TEXT = 'CQ PARIS CALLING';
-  const hintFor = (tier, events) =>
-    rhythmHint(run(newKeyer(tierDotMs(tier)), events).letters, tier);
+it('counts the open letter in the whole text, but does not show it yet', () => {
+  const keyer = standard(dash, 'endLetter', dot, dash);
+  expect([textOf(keyer), textOf(keyer, allLetters)]).toEqual(['T', 'TA']);
+});
 
-  it('measures the speed inside the letters', () => {
-    expect(measuredWpm(standard(hand(TEXT, 12)).letters)).toBeCloseTo(12);
-    expect(measuredWpm([])).toBeNull();
+it('makes a space of a long pause after Backspace, or after a change of tier', () => {
+  const erased = standard(hand('HELLOT', 15), 'backspace');
+  expect(silenceWaitMs(erased)).toBe(2400);
+  expect(textOf(run(erased, 'silence', hand('WORLD', 15), 'silence'))).toBe(
+    'HELLO WORLD',
+  );
+  expect(textOf(run(erased, 'silence', 'backspace'))).toBe('HELL');
+  expect(
+    textOf(standard(keyed(0, 60), relaxed('next'), keyed(900, 960), 'silence')),
+  ).toBe('E E');
+});
+
+it('sets no time limit after Backspace among the buttons', () => {
+  expect(
+    silenceWaitMs(standard(dot, 'endLetter', dot, 'backspace')),
+  ).toBeNull();
+});
+
+it('puts cleared text back in front of what came since', () => {
+  const letters = allLetters(standard(hand('CQ', 15), 'silence', 'silence'));
+  expect(
+    textOf(standard(hand('DE', 15), { type: 'restore', letters }, 'silence')),
+  ).toBe('CQ DE');
+});
+
+describe('reading the text again', () => {
+  it('mends letters and spaces, and leaves the last letter open', () => {
+    const before = standard(hand('SOS AN', 7));
+    expect(textOf(before, allLetters)).toBe('TTT TTT TTT TT TT');
+    const after = run(before, relaxed('text'));
+    expect([textOf(after), litPattern(after)]).toEqual(['SOS A', '-.']);
   });
+
+  it('keeps what the buttons wrote, and the join that Backspace made', () => {
+    const later = hand('I', 7).map((event) => ({
+      ...event,
+      atMs: event.atMs + 9000,
+    }));
+    const keyer = standard(
+      dash,
+      'space',
+      hand('HE', 7),
+      'backspace',
+      'backspace',
+      later,
+    );
+    expect(textOf(run(keyer, relaxed('text')), allLetters)).toBe('T HI');
+  });
+});
+
+describe('on the Key tab and in an answer alike', () => {
+  const bothOf = (...events) => [
+    textOf(standard(...events), allLetters),
+    answerSigns(answerOf(...events), STANDARD).join(''),
+  ];
 
   it.each([
-    ['dotsReadAsDashes', 'standard', 'relaxed', hand(TEXT, 7)],
-    ['dotsReadAsDashes', 'relaxed', null, hand(TEXT, 4)],
-    ['dashesReadAsDots', 'relaxed', 'fast', hand(TEXT, 20)],
-    [
-      'lettersRunTogether',
-      'standard',
-      'fast',
-      hand('PARISCALLING', 20, (ms, kind) =>
-        kind === 'gap' ? Math.min(ms, 140) : ms,
-      ),
-    ],
-    [
-      'lettersFallApart',
-      'standard',
-      'relaxed',
-      hand(TEXT, 12, (ms, kind) => (kind === 'gap' ? ms * 1.9 : ms)),
-    ],
-  ])('says %s at %s, and offers %s', (fault, tier, offered, events) => {
-    expect(hintFor(tier, events)).toEqual({ fault, tier: offered });
+    ['a bounce as a dash closes', [0, 2, 4, 240], 'T'],
+    ['a break of 7.9 ms', [0, 100, 107.9, 200], 'T'],
+    ['a break of 8 ms', [0, 100, 108, 200], 'I'],
+    ['presses and gaps of 15 ms', [0, 15, 30, 45, 60, 75], 'S'],
+  ])('reads %s', (_, timesMs, text) => {
+    expect(bothOf(keyed(...timesMs))).toEqual([text, text]);
   });
 
-  it('keeps quiet for a hand that fits, and for a few slips', () => {
+  it('reads any text through bounces at every edge', () => {
     fc.assert(
-      fc.property(fc.constantFrom(...TIERS), fc.nat(), (tier, seed) => {
-        const random = seededRandom(seed);
-        expect(
-          hintFor(
-            tier,
-            hand(
-              'THE TEAM MEETS AT 1500',
-              TIER_WPM[tier],
-              (ms) => ms * (0.75 + random() / 2),
+      fc.property(
+        fc.stringMatching(/^[A-Z]{1,5}( [A-Z0-9]{1,5})?$/),
+        fc.nat(),
+        (text, seed) => {
+          const random = seededRandom(seed);
+          const timesMs = hand(text, 15).flatMap(({ atMs }) => [
+            atMs,
+            ...Array.from(
+              { length: 2 * Math.floor(3 * random()) },
+              () => (atMs += 4 * random()),
             ),
-          ),
-        ).toBeNull();
-      }),
+          ]);
+          expect(bothOf(keyed(...timesMs))).toEqual([text, text]);
+        },
+      ),
     );
-    expect(hintFor('standard', hand('CQ', 7))).toBeNull();
   });
+
+  it('takes back the presses from a given time', () => {
+    expect(
+      bothOf(keyed(0, 80, 160, 240, 320), { type: 'cancel', fromMs: 160 }),
+    ).toEqual(['E', 'E']);
+  });
+
+  it('parts letters and words with the buttons', () => {
+    expect(bothOf(dot, dash, 'endLetter', dash, 'space', dot)).toEqual([
+      'AT E',
+      'AT E',
+    ]);
+  });
+});
+
+it('never splits a one-character answer at a pause', () => {
+  expect(answerPattern(answerOf(keyed(0, 240, 640, 880)), STANDARD)).toBe('--');
 });

@@ -1,157 +1,219 @@
-import type { MorseMark } from '@/core/morse/table';
-import { endOf, markOf, withIdealMark, type Span } from '@/core/morse/timing';
-import {
-  EMPTY_TRANSCRIPT,
-  transcribe,
-  type Transcript,
-} from '@/core/morse/transcript';
+import { endOf } from '@/core/morse/timing';
 
 import type { KeyEvent } from './events';
+import {
+  NOTHING_KEYED,
+  stepKeyedAnswer,
+  type AnswerEdit,
+  type KeyedAnswer,
+} from './keyedAnswer';
+import { readLetters, readPattern, type KeyedLetter } from './letters';
+import { classifyGap, limitsApart, type Gap, type KeyLimits } from './limits';
 
-/** The silence, in dots, that closes a letter and that adds a space. */
-const CLOSES_AFTER_DOTS = { letter: 2, word: 5 } as const;
+/** A hand needs this long to get from Backspace back to the key. */
+const REACH_MS = 2000;
 
-const LETTERS_KEPT = 16;
-
-/** What a silence amounts to: nothing yet, a closed letter or a space. */
-type Gap = '' | ' ' | '/';
-
-export interface KeyedLetter {
-  readonly pattern: string;
-  readonly presses: readonly Span[];
-  /** The tier's dot when it was keyed. */
-  readonly dotMs: number;
-}
-
+/** Free keying: text of any length, which silences part into letters and words. */
 export interface Keyer {
-  readonly dotMs: number;
-  /** Up to the last release. The silence after it is not written in yet. */
-  readonly transcript: Transcript;
-  /** The last few letters, the open one included. */
-  readonly letters: readonly KeyedLetter[];
-  readonly downAtMs: number | null;
-  /** Null when no silence is being timed. */
-  readonly upAtMs: number | null;
+  readonly limits: KeyLimits;
+  readonly closed: readonly KeyedLetter[];
+  /** The last letter. Only the next press, or a button, closes it for good. */
+  readonly open: KeyedAnswer;
+  /** What the silence now being timed began with. */
+  readonly silenceSince: 'press' | 'backspace' | null;
   /**
-   * How far a timer has seen that silence go. It only changes what is shown:
-   * the next press's own timestamp decides what the silence was.
+   * How far a timer has seen that silence go. After a press it only changes
+   * what is shown: the next press's own timestamp decides what the silence was.
    */
   readonly shownGap: Gap;
 }
 
 export type KeyerEvent =
   | KeyEvent
-  | { readonly type: 'silence' | 'endLetter' | 'space' | 'backspace' | 'clear' }
-  | { readonly type: 'speed'; readonly dotMs: number };
+  | AnswerEdit
+  | { readonly type: 'silence' | 'clear' }
+  /** Puts cleared text back in front. */
+  | { readonly type: 'restore'; readonly letters: readonly KeyedLetter[] }
+  /** New limits, for the next letter, the open one too, or the text before it too. */
+  | {
+      readonly type: 'limits';
+      readonly limits: KeyLimits;
+      readonly from: 'next' | 'open' | 'text';
+    };
 
-export function newKeyer(dotMs: number): Keyer {
+export function newKeyer(limits: KeyLimits): Keyer {
   return {
-    dotMs,
-    transcript: EMPTY_TRANSCRIPT,
-    letters: [],
-    downAtMs: null,
-    upAtMs: null,
-    shownGap: '',
+    limits,
+    closed: [],
+    open: NOTHING_KEYED,
+    silenceSince: null,
+    shownGap: 'mark',
   };
 }
 
-function gapSinceRelease({ downAtMs, upAtMs, dotMs, shownGap }: Keyer): Gap {
-  if (downAtMs === null || upAtMs === null) return shownGap;
-  const dots = (downAtMs - upAtMs) / dotMs;
-  if (dots >= CLOSES_AFTER_DOTS.word) return '/';
-  return dots >= CLOSES_AFTER_DOTS.letter ? ' ' : '';
+/** The part of a keyer that its letters are read from. */
+type Keyed = Pick<Keyer, 'closed' | 'limits'> & {
+  readonly open: Pick<KeyedAnswer, 'presses'>;
+};
+
+export function openPattern({ open, limits }: Keyed): string {
+  return readPattern(open.presses, limits);
 }
 
-function withGap(transcript: Transcript, gap: Gap): Transcript {
-  return gap === '' ? transcript : transcribe(transcript, gap);
+function openLetter(keyed: Keyed): KeyedLetter[] {
+  const {
+    open: { presses },
+    limits,
+  } = keyed;
+  const pattern = openPattern(keyed);
+  return pattern ? [{ pattern, presses, limits, endsWord: false }] : [];
 }
 
-/** The text and the open letter as they stand on screen. */
-export function shownTranscript(keyer: Keyer): Transcript {
-  return withGap(keyer.transcript, gapSinceRelease(keyer));
+function endingWord(
+  letters: readonly KeyedLetter[],
+  endsWord: boolean,
+): readonly KeyedLetter[] {
+  const last = letters.at(-1);
+  return last ? [...letters.slice(0, -1), { ...last, endsWord }] : letters;
+}
+
+/** Writes a silence into the text. */
+function withGap(keyer: Keyer, gap: Gap): Keyer {
+  if (gap === 'mark') return { ...keyer, shownGap: gap };
+  const letters = [...keyer.closed, ...openLetter(keyer)];
+  const closed = gap === 'word' ? endingWord(letters, true) : letters;
+  return { ...keyer, closed, open: NOTHING_KEYED, shownGap: 'mark' };
+}
+
+function closingGap({ shownGap }: Keyer): Gap {
+  return shownGap === 'mark' ? 'letter' : shownGap;
+}
+
+/** The text as it stands on screen. */
+export function shownLetters(keyer: Keyer): readonly KeyedLetter[] {
+  return withGap(keyer, keyer.shownGap).closed;
+}
+
+/** The text with the letter that is still open. */
+export function allLetters(keyer: Keyer): readonly KeyedLetter[] {
+  return withGap(keyer, closingGap(keyer)).closed;
+}
+
+/** The end of `allLetters`, at a cost that does not grow with the text. */
+export function lastLetters(keyer: Keyed, count: number): KeyedLetter[] {
+  return [...keyer.closed.slice(-count), ...openLetter(keyer)].slice(-count);
 }
 
 /** The last letter stays lit on the tree until the next one is begun. */
 export function litPattern(keyer: Keyer): string {
-  return keyer.downAtMs === null
-    ? (keyer.letters.at(-1)?.pattern ?? '')
-    : shownTranscript(keyer).open;
+  const held = keyer.open.downAtMs !== null;
+  const [lit] = held ? openLetter(keyer) : lastLetters(keyer, 1);
+  return lit?.pattern ?? '';
 }
 
 /** How long from now until the silence should show as the next kind of gap. */
 export function silenceWaitMs(keyer: Keyer): number | null {
-  const { downAtMs, upAtMs, shownGap, dotMs } = keyer;
-  if (downAtMs !== null || upAtMs === null || shownGap === '/') return null;
-  const { letter, word } = CLOSES_AFTER_DOTS;
-  return dotMs * (shownGap === '' ? letter : word - letter);
+  const { open, silenceSince, shownGap } = keyer;
+  const { letterFromMs, wordFromMs } = keyer.limits;
+  if (open.downAtMs !== null || !silenceSince || shownGap === 'word') {
+    return null;
+  }
+  if (silenceSince === 'backspace') return REACH_MS + wordFromMs;
+  return shownGap === 'mark' ? letterFromMs : wordFromMs - letterFromMs;
 }
 
-/** Writes in the silence so far, and stops timing it. */
-function settled(keyer: Keyer, gap: Gap): Keyer {
-  const transcript = withGap(shownTranscript(keyer), gap);
-  return { ...keyer, transcript, downAtMs: null, upAtMs: null, shownGap: '' };
-}
-
-function withMark(
-  keyer: Keyer,
-  mark: MorseMark,
-  pressesAfter: (before: readonly Span[]) => Span[],
-): Keyer {
-  const next = settled(keyer, '');
-  const transcript = transcribe(next.transcript, mark);
-  const earlier = keyer.letters.slice(-LETTERS_KEPT);
-  const before = next.transcript.open === '' ? undefined : earlier.pop();
-  const presses = pressesAfter(before?.presses ?? []);
-  const letter = { pattern: transcript.open, presses, dotMs: keyer.dotMs };
-  return { ...next, transcript, letters: [...earlier, letter] };
-}
-
-function released(keyer: Keyer, startMs: number, atMs: number): Keyer {
-  const press = { startMs, durationMs: atMs - startMs };
-  const mark = markOf(press.durationMs, keyer.dotMs);
+function beginPress(keyer: Keyer, atMs: number): Keyer {
+  const { limits, silenceSince } = keyer;
+  const last = lastLetters(keyer, 1)[0]?.presses.at(-1);
+  const timed = last !== undefined && silenceSince === 'press';
+  const next = withGap(
+    keyer,
+    timed ? classifyGap(atMs - endOf(last), limits) : closingGap(keyer),
+  );
+  // A gap that was not keyed must keep its meaning if the text is read again.
+  const nextGap: Gap = next.closed.at(-1)?.endsWord ? 'word' : 'letter';
+  const open = timed ? next.open : { ...next.open, nextGap };
   return {
-    ...withMark(keyer, mark, (before) => [...before, press]),
-    upAtMs: endOf(press),
+    ...next,
+    open: stepKeyedAnswer(open, { type: 'down', atMs }, limits),
   };
 }
 
 /** Takes back the last letter, with any space that only the pause since added. */
-function backspaced(keyer: Keyer): Keyer {
-  const { signs, open } = keyer.transcript;
-  const erasesSpace = open === '' && signs.at(-1) === ' ';
+function backspace(keyer: Keyer): Keyer {
+  const { closed } = withGap(keyer, 'letter');
   return {
-    ...newKeyer(keyer.dotMs),
-    transcript: { signs: open === '' ? signs.slice(0, -1) : signs, open: '' },
-    letters: erasesSpace ? keyer.letters : keyer.letters.slice(0, -1),
+    ...newKeyer(keyer.limits),
+    closed: closed.at(-1)?.endsWord
+      ? endingWord(closed, false)
+      : closed.slice(0, -1),
+    silenceSince: keyer.silenceSince && 'backspace',
   };
 }
 
+/** Reads again what was keyed by hand since the limits last changed. */
+function reread(keyer: Keyer, limits: KeyLimits): Keyer {
+  const { closed } = withGap(keyer, 'letter');
+  const kept =
+    closed.findLastIndex(
+      (letter) =>
+        letter.limits !== keyer.limits ||
+        letter.presses.some(({ mark }) => mark),
+    ) + 1;
+  const presses = closed.slice(kept).flatMap((letter) => letter.presses);
+  const letters = [...closed.slice(0, kept), ...readLetters(presses, limits)];
+  const stillOpen = keyer.open.presses.length > 0 ? letters.pop() : undefined;
+  return stillOpen
+    ? {
+        ...keyer,
+        limits,
+        closed: letters,
+        open: { ...keyer.open, presses: stillOpen.presses },
+      }
+    : {
+        ...keyer,
+        limits,
+        closed: endingWord(letters, closed.at(-1)?.endsWord ?? false),
+      };
+}
+
 export function stepKeyer(keyer: Keyer, event: KeyerEvent): Keyer {
-  const { downAtMs, dotMs } = keyer;
+  const { open, limits } = keyer;
   switch (event.type) {
     case 'down':
-      return { ...keyer, downAtMs: downAtMs ?? event.atMs };
+      return open.downAtMs === null ? beginPress(keyer, event.atMs) : keyer;
     case 'up':
-      return downAtMs === null ? keyer : released(keyer, downAtMs, event.atMs);
-    case 'cancel':
-      return downAtMs === null ? keyer : { ...keyer, downAtMs: null };
-    case 'mark':
-      return withMark(keyer, event.mark, (before) =>
-        withIdealMark(before, event.mark, dotMs),
-      );
-    case 'silence':
+    case 'cancel': {
+      const next = stepKeyedAnswer(open, event, limits);
+      const silenceSince = event.type === 'up' ? 'press' : keyer.silenceSince;
+      return next === open ? keyer : { ...keyer, open: next, silenceSince };
+    }
+    case 'mark': {
+      const next = withGap(keyer, keyer.shownGap);
+      const marked = stepKeyedAnswer(next.open, event, limits);
+      return { ...next, open: marked, silenceSince: null };
+    }
+    case 'silence': {
       if (silenceWaitMs(keyer) === null) return keyer;
-      return { ...keyer, shownGap: keyer.shownGap === '' ? ' ' : '/' };
+      const first = keyer.shownGap === 'mark' && keyer.silenceSince === 'press';
+      return { ...keyer, shownGap: first ? 'letter' : 'word' };
+    }
     case 'endLetter':
-      return settled(keyer, ' ');
+      return { ...withGap(keyer, closingGap(keyer)), silenceSince: null };
     case 'space':
-      return settled(keyer, '/');
+      return { ...withGap(keyer, 'word'), silenceSince: null };
     case 'backspace':
-      return backspaced(keyer);
+      return backspace(keyer);
     case 'clear':
-      return newKeyer(dotMs);
-    case 'speed':
-      if (event.dotMs === dotMs) return keyer;
-      return { ...settled(keyer, ' '), dotMs: event.dotMs };
+      return newKeyer(limits);
+    case 'restore':
+      return { ...keyer, closed: [...event.letters, ...keyer.closed] };
+    case 'limits':
+      if (limitsApart(limits, event.limits) === 1) return keyer;
+      if (event.from === 'text') return reread(keyer, event.limits);
+      return {
+        ...(event.from === 'open' ? keyer : withGap(keyer, closingGap(keyer))),
+        limits: event.limits,
+      };
   }
 }

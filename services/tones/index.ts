@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
 import { playFiles, type FilePlayback } from './filePlayback';
-import { keyToneOff, keyToneOn, restKeyTone, wakeKeyTone } from './keyTone';
+import { queueKeyTone, restKeyTone, setKeyTone, wakeKeyTone } from './keyTone';
 import type { ToneSource } from './toneSource';
 
 /** How long a sound may take to end: it must be gone before the next begins. */
@@ -29,12 +29,18 @@ export const tones: ToneSource = {
   wakeKey: wakeKeyTone,
   restKey: restKeyTone,
 
-  keyDown() {
-    keyToneOn();
+  keyDown(atMs) {
+    setKeyTone(true, atMs);
     latest?.stop(ENDS_WITHIN_MS.key);
   },
 
-  keyUp: keyToneOff,
+  keyUp: (atMs) => setKeyTone(false, atMs),
+
+  keyElement(durationMs, gapAfterMs) {
+    const withdraw = queueKeyTone(durationMs, gapAfterMs);
+    latest?.stop(ENDS_WITHIN_MS.key);
+    return withdraw;
+  },
 
   onInterruption(listener) {
     const subscription = AudioManager.addSystemEventListener(

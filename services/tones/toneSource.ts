@@ -23,8 +23,14 @@ export interface ToneSource {
   /** Readies the key's tone, or changes its sound. */
   wakeKey(sound: Sound): void;
   restKey(): void;
-  keyDown(): void;
-  keyUp(): void;
+  /** Times are the touch's own. A cancelled touch has none. */
+  keyDown(atMs: number): void;
+  keyUp(atMs?: number): void;
+  /**
+   * Sounds the key for an exact length, as soon as the elements before it and
+   * their gaps are over. Returns what withdraws it, unless it has begun.
+   */
+  keyElement(durationMs: number, gapAfterMs: number): () => void;
   /** Reports a call or the like while the key is awake. Returns the undo. */
   onInterruption(listener: () => void): () => void;
 }

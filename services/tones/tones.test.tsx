@@ -1,9 +1,9 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import { AppState, Platform } from 'react-native';
-import { AudioContext, AudioManager } from 'react-native-audio-api';
 
 import { paceAt, textSpans } from '@/core/morse/timing';
+import { AudioManager, keySounds, runningContexts } from '@/test/audioApi';
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
@@ -25,33 +25,9 @@ jest.mock('expo-audio', () => ({
   }),
 }));
 
-jest.mock('react-native-audio-api', () => {
-  const param = () => ({
-    setValueAtTime: jest.fn(),
-    linearRampToValueAtTime: jest.fn(),
-  });
-  const node = (more) => jest.fn(() => ({ connect: jest.fn(), ...more }));
-  return {
-    AudioManager: {
-      disableSessionManagement: jest.fn(),
-      observeAudioInterruptions: jest.fn(),
-      addSystemEventListener: jest.fn(),
-    },
-    AudioContext: jest.fn(() => ({
-      currentTime: 1,
-      state: 'running',
-      createOscillator: node({
-        frequency: param(),
-        start: jest.fn(),
-        setPeriodicWave: jest.fn(),
-      }),
-      createGain: node({ gain: param() }),
-      createPeriodicWave: jest.fn(),
-      resume: jest.fn(async () => undefined),
-      suspend: jest.fn(async () => undefined),
-    })),
-  };
-});
+jest.mock('react-native-audio-api', () =>
+  jest.requireActual('@/test/audioApi'),
+);
 
 const { tones } = jest.requireActual('@/services/tones');
 const SOUND = { toneStyle: 'sine', frequencyHz: 600, volume: 0.5 };
@@ -150,26 +126,40 @@ it('plays the longest message with two players at most', async () => {
   );
 });
 
-it('leaves the session to expo-audio, keeps within the gain’s 64 events, and rests', async () => {
+it('leaves the session to expo-audio, sounds at once, keeps within 64 events, and rests', async () => {
   tones.wakeKey(SOUND);
   await wait();
-  expect(
-    AudioManager.disableSessionManagement.mock.invocationCallOrder[0],
-  ).toBeLessThan(AudioContext.mock.invocationCallOrder[0]);
-  const context = AudioContext.mock.results[0].value;
-  const { gain } = context.createGain.mock.results[0].value;
-  for (let press = 0; press < 100; press++)
-    [tones.keyDown, tones.keyUp].forEach((edge) => edge());
-  const ramps = gain.linearRampToValueAtTime.mock.calls;
-  expect(2 * ramps.length).toBeLessThan(64);
-  expect([ramps[0][0], ramps.at(-1)[0]]).toEqual([0.5, 0]);
-  expect(ramps[0][1] - gain.setValueAtTime.mock.calls[0][1]).toBeCloseTo(
-    0.005,
-    6,
-  );
+  expect(AudioManager.disableSessionManagement).toHaveBeenCalled();
+  const [context] = runningContexts();
+  for (let press = 0; press < 100; press++) {
+    tones.keyDown(100 * press);
+    tones.keyUp(100 * press + 50);
+  }
+  expect(context.step.offset.events.slice(0, 2)).toEqual([
+    { value: 1, atS: context.currentTime },
+    { value: 0, atS: context.currentTime + 0.015 },
+  ]);
+  expect(context.step.offset.events.length).toBeLessThan(64);
+  expect(keySounds()).toBe(false);
   tones.restKey();
   await wait(1000);
-  expect(context.suspend).toHaveBeenCalled();
+  expect(context.state).toBe('suspended');
+});
+
+it('queues elements on the audio clock, and withdraws only those not begun', async () => {
+  tones.wakeKey(SOUND);
+  await wait();
+  const [{ pulses }] = runningContexts();
+  const queued = [240, 80, 240].map((lengthMs) =>
+    tones.keyElement(lengthMs, 80),
+  );
+  queued.forEach((withdraw) => withdraw());
+  tones.keyElement(240, 80);
+  expect(pulses.map(({ atS, buffer }) => [atS, buffer.length / 48])).toEqual([
+    [1, 240],
+    [1.32, 240],
+  ]);
+  tones.restKey();
 });
 
 it('does not take its own file for a call on Android', async () => {
