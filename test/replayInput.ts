@@ -1,6 +1,6 @@
 import { FRAME_MS } from '@/core/decoder/reading';
 import { endOf, paceAt, textSpans } from '@/core/morse/timing';
-import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/reception/input';
+import type { InputFault } from '@/core/reception/input';
 import type {
   AudioInput,
   InputListener,
@@ -9,6 +9,9 @@ import type {
 import { seededRandom } from './random';
 
 const ROOM_DB = -70;
+/** A tone this far over the room stays under the default line. */
+export const FAINT_DB = 8;
+const SAMPLE_RATE = 12_000;
 const TONE_HZ = 600;
 const LEVELS_PER_CHUNK = 5;
 const { PI, sin } = Math;
@@ -62,12 +65,13 @@ export function createReplayInput() {
     async start(listener) {
       clearInterval(timer);
       state.listener = listener;
-      const render = createRenderer(INPUT_SAMPLE_RATE);
+      const render = createRenderer(SAMPLE_RATE);
       const next = () => state.levels.shift() ?? ROOM_DB;
       timer = setInterval(
         () =>
           listener.samples(
             render(Array.from({ length: LEVELS_PER_CHUNK }, next)),
+            SAMPLE_RATE,
           ),
         LEVELS_PER_CHUNK * FRAME_MS,
       );

@@ -1,11 +1,11 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { textOf, type Sign } from '@/core/morse/signs';
+import type { Sign } from '@/core/morse/signs';
 import { colour } from '@/theme';
 
+import { CopiedLines } from './CopiedLines';
 import { Label } from './Label';
-import { useCompact } from './useCompact';
 
 interface Props {
   readonly signs: readonly Sign[];
@@ -19,8 +19,7 @@ export const DecodedText = memo(function DecodedText({
   placeholder,
   testID,
 }: Props): ReactElement {
-  const text = textOf(signs);
-  const compact = useCompact();
+  const line = signs.map((sign) => ({ sign, unsure: false }));
   const scroller = useRef<ScrollView>(null);
   return (
     <ScrollView
@@ -33,19 +32,12 @@ export const DecodedText = memo(function DecodedText({
         scroller.current?.scrollToEnd({ animated: false })
       }
     >
-      {text === '' && (
+      {signs.length === 0 && (
         <Label kind="detail" tint={colour.quiet} tight>
           {placeholder}
         </Label>
       )}
-      <Label
-        testID={testID}
-        kind={compact ? 'heading' : 'title'}
-        selectable
-        style={text === '' ? styles.empty : styles.text}
-      >
-        {text}
-      </Label>
+      <CopiedLines testID={testID} lines={[line]} />
     </ScrollView>
   );
 });
@@ -53,6 +45,4 @@ export const DecodedText = memo(function DecodedText({
 const styles = StyleSheet.create({
   scroller: { flex: 1, alignSelf: 'stretch' },
   content: { flexGrow: 1, justifyContent: 'center' },
-  text: { letterSpacing: 1.5 },
-  empty: { height: 0 },
 });

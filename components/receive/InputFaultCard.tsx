@@ -47,7 +47,7 @@ export function InputFaultCard({ fault, onOpenSettings }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 3, alignItems: 'center', justifyContent: 'center' },
+  card: { alignItems: 'center', justifyContent: 'center' },
   roomy: { padding: space.xl, gap: space.md },
   button: { alignSelf: 'stretch' },
 });

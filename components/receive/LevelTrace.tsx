@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { useCompact } from '@/components/common/useCompact';
 import {
   SILENCE_DB,
   TRACE_FRAMES,
@@ -12,7 +13,7 @@ import { colour, DISABLED_OPACITY, radius, space, wash } from '@/theme';
 
 import { shareOf, traceShapes } from './traceShapes';
 
-const MARK_HEIGHT = 6;
+const MARK_HEIGHT = 4;
 const METER_WIDTH = 14;
 
 /** Before any sound: no level, and the line where a quiet room would put it. */
@@ -61,11 +62,12 @@ interface Props {
 /** The last seconds of sound, scrolling into a meter on the same scale. */
 export function LevelTrace({ trace, live }: Props): ReactElement {
   const [box, setBox] = useState<LayoutRectangle | null>(null);
+  const height = useCompact() ? 36 : 60;
   const frames = trace.length > 0 ? trace : AT_REST;
   const newest = frames[frames.length - 1];
   const shapes = box && traceShapes(frames, box.width, box.height);
   return (
-    <View style={[styles.row, !live && styles.dimmed]}>
+    <View style={[styles.row, { height }, !live && styles.dimmed]}>
       <View
         testID="trace"
         aria-hidden
@@ -92,7 +94,7 @@ export function LevelTrace({ trace, live }: Props): ReactElement {
               <Rect
                 key={index}
                 {...mark}
-                y={space.xs}
+                y={1}
                 height={MARK_HEIGHT}
                 rx={MARK_HEIGHT / 2}
                 fill={colour.earned}
@@ -107,7 +109,7 @@ export function LevelTrace({ trace, live }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, minHeight: 48, flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
   dimmed: { opacity: DISABLED_OPACITY },
   plot: {
     flex: 1,

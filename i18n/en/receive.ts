@@ -1,6 +1,13 @@
 export const receive = {
   title: 'Receive',
-  placeholder: 'Morse that the microphone hears is written here.',
+  placeholder:
+    'Hold the phone near the sound and tap the microphone, or open a recording. The text appears here.',
+  unknownPattern: 'unknown pattern',
+  latest: 'Latest',
+  open: 'Open',
+  openRecording: 'Open a recording',
+  progress: '{{done}} of {{total}}',
+  cancel: 'Cancel',
   start: 'Start listening',
   stop: 'Stop listening',
   speed: 'Speed',
@@ -11,30 +18,25 @@ export const receive = {
   aboveLine: 'Above the line',
   belowLine: 'Below the line',
   sensitivity: 'Sensitivity',
+  setTo: 'Set to {{step}}',
+  setToSpoken: 'Set to {{step}}: sensitivity',
   status: {
-    off: {
-      title: 'Microphone off',
-      body: 'Hold the phone near the sound and tap the microphone. Pitch and speed are found for you.',
-    },
-    starting: {
-      title: 'Starting',
-      body: 'Allow the microphone if you are asked.',
-    },
-    waiting: {
-      title: 'Microphone on',
-      body: 'Only sound above the dashed line is read.',
-    },
-    receiving: {
-      title: 'Receiving',
-      body: 'Gold bars are the dots and dashes that were read.',
-    },
+    off: { title: 'Microphone off', body: '' },
+    starting: { title: 'Starting', body: '' },
+    waiting: { title: 'Microphone on', body: '' },
+    receiving: { title: 'Receiving', body: '' },
     tooFast: {
       title: 'Signal too fast',
       body: 'Above 25 WPM some letters may come out wrong.',
     },
-    faint: {
-      title: 'Faint signal',
-      body: 'A tone stays just under the line. Raise the sensitivity.',
+    raise: { title: 'Faint signal', body: 'Raise the sensitivity to read it.' },
+    lower: {
+      title: 'Doubtful letters',
+      body: 'Lower the sensitivity to keep other sounds out.',
+    },
+    notMorse: {
+      title: 'A tone, but not Morse',
+      body: 'It is not keyed in dots and dashes.',
     },
     idle: {
       title: 'Listening…',
@@ -43,6 +45,37 @@ export const receive = {
     muted: {
       title: 'Listening…',
       body: 'No sound at all. Is the microphone muted or in use?',
+    },
+    reading: { title: 'Reading the recording', body: '' },
+    finished: { title: 'End of the recording', body: '' },
+    cancelled: { title: 'Cancelled', body: 'The text so far is kept.' },
+    noMorse: {
+      title: 'No Morse found',
+      body: 'Nothing in this recording is keyed in dots and dashes.',
+    },
+    tooFaint: {
+      title: 'Faint signal',
+      body: 'Raise the sensitivity to read the recording again.',
+    },
+    tooLong: {
+      title: 'Recording too long',
+      body: 'It is over an hour. Cut it into shorter parts.',
+    },
+    notSound: {
+      title: 'Not a sound file',
+      body: 'It holds no sound that this device can read. Choose a WAV, MP3 or M4A recording.',
+    },
+    unsupported: {
+      title: 'Cannot decode this sound',
+      body: 'It is damaged, or this browser lacks its format. Save it as a plain WAV and try again.',
+    },
+    unreadable: {
+      title: 'Cannot open the file',
+      body: 'The file could not be opened. Save it on this device and try again.',
+    },
+    damaged: {
+      title: 'The recording is damaged',
+      body: 'The text up to the damage is kept.',
     },
   },
   faults: {

@@ -4,8 +4,8 @@ import type { InputFault } from '@/core/reception/input';
 export const CHUNK_MS = 64;
 
 export interface InputListener {
-  /** Mono, from -1 to 1, at INPUT_SAMPLE_RATE. */
-  samples(samples: Float32Array): void;
+  /** Mono, from -1 to 1. */
+  samples(samples: Float32Array, sampleRate: number): void;
   /** No more sound will come. The input still has to be stopped. */
   failed(fault: InputFault): void;
   /** The capture is closed, and its last samples have been delivered. */

@@ -1,4 +1,4 @@
-import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/reception/input';
+import type { InputFault } from '@/core/reception/input';
 
 import { CHUNK_MS } from './audioInput';
 import type { Driver } from './capture';
@@ -10,7 +10,9 @@ const UNPROCESSED: MediaTrackConstraints = {
   autoGainControl: false,
 };
 
-const CHUNK_SAMPLES = (INPUT_SAMPLE_RATE * CHUNK_MS) / 1000;
+/** Holds every pitch that the decoder looks for, in the fewest samples. */
+const SAMPLE_RATE = 16_000;
+const CHUNK_SAMPLES = (SAMPLE_RATE * CHUNK_MS) / 1000;
 
 /** Runs on the audio thread, so a busy page loses no sound. */
 const CHUNKER = `
@@ -63,10 +65,10 @@ export function createBrowserDriver(): Driver {
       tracks = stream.getTracks();
       tracks[0].onended = () => listener.failed('lost');
       tracks[0].onmute = () => listener.failed('interrupted');
-      context = new AudioContext({ sampleRate: INPUT_SAMPLE_RATE });
+      context = new AudioContext({ sampleRate: SAMPLE_RATE });
       const chunker = await createChunker(context);
       chunker.port.onmessage = ({ data }: MessageEvent<Float32Array>) =>
-        listener.samples(data);
+        listener.samples(data, SAMPLE_RATE);
       context.createMediaStreamSource(stream).connect(chunker);
     },
 

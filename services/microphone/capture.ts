@@ -44,9 +44,9 @@ export function createCapture(driver: Driver, queue: SerialQueue): Capture {
     const failed = (fault: InputFault): void => {
       if (wanted === listener) listener.failed(fault);
     };
-    const samples = (chunk: Float32Array): void => {
+    const samples = (chunk: Float32Array, sampleRate: number): void => {
       emptyChecks = 0;
-      if (opened === listener) listener.samples(chunk);
+      if (opened === listener) listener.samples(chunk, sampleRate);
     };
     opened = listener;
     try {

@@ -1,7 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { AppState, Linking, Platform } from 'react-native';
 
-import { INPUT_SAMPLE_RATE } from '@/core/reception/input';
 import { AudioStudioModule, phone } from '@/test/studioModule';
 
 import { microphone } from '.';
@@ -23,8 +22,8 @@ async function settled(promise) {
 
 const tone = (ms) =>
   Float32Array.from(
-    { length: (ms * INPUT_SAMPLE_RATE) / 1000 },
-    (_, at) => 0.5 * Math.sin((2 * Math.PI * 600 * at) / INPUT_SAMPLE_RATE),
+    { length: (ms * 48_000) / 1000 },
+    (_, at) => 0.5 * Math.sin((2 * Math.PI * 600 * at) / 48_000),
   );
 const heard = () =>
   listener.samples.mock.calls.flatMap(([chunk]) => [...chunk]);
@@ -57,6 +56,7 @@ it('streams unprocessed sound, and writes no file', async () => {
   });
   phone.hear(tone(200));
   expect(heard()).toEqual([...tone(200)]);
+  expect(listener.samples.mock.lastCall[1]).toBe(phone.config.sampleRate);
 });
 
 it('delivers sound ten times a second', async () => {

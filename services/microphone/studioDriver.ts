@@ -6,7 +6,7 @@ import {
 } from '@siteed/expo-audio-studio';
 import { Platform } from 'react-native';
 
-import { INPUT_SAMPLE_RATE, type InputFault } from '@/core/reception/input';
+import type { InputFault } from '@/core/reception/input';
 
 import { CHUNK_MS } from './audioInput';
 import type { Driver } from './capture';
@@ -25,8 +25,14 @@ interface Recorder {
   ): { remove(): void };
 }
 
+/**
+ * The hardware's own rate. iOS makes its buffer 1024 samples long at the rate
+ * asked for, and keeps it afterwards, so a lower rate would delay the key.
+ */
+const SAMPLE_RATE = 48_000;
+
 const CONFIG: RecordingConfig = {
-  sampleRate: INPUT_SAMPLE_RATE,
+  sampleRate: SAMPLE_RATE,
   channels: 1,
   // The conversion to float32 assumes 16 bits, whatever was recorded.
   encoding: 'pcm_16bit',
@@ -82,7 +88,10 @@ export function createStudioDriver(): Driver {
       let header = Platform.OS === 'android' ? ANDROID_HEADER_SAMPLES : 0;
       subscriptions = [
         recorder.addListener('AudioData', ({ pcmFloat32 }) => {
-          listener.samples(new Float32Array(pcmFloat32).subarray(header));
+          listener.samples(
+            new Float32Array(pcmFloat32).subarray(header),
+            SAMPLE_RATE,
+          );
           header = 0;
         }),
         recorder.addListener('onRecordingInterrupted', ({ reason }) => {

@@ -41,6 +41,10 @@ function Readout({ name, value, tint, testID }: ReadoutProps): ReactElement {
   );
 }
 
+export function usePanelHeight(): number {
+  return useCompact() ? 64 : 88;
+}
+
 interface Props {
   readonly on: boolean;
   readonly wpm: number | null;
@@ -50,10 +54,10 @@ interface Props {
 }
 
 /** The big button, under the thumb, between the speed and the pitch heard. */
-export function MicDeck(props: Props): ReactElement {
+export function MicPanel(props: Props): ReactElement {
   const { on, wpm, pitchHz, tooFast, onToggle } = props;
   const { t } = useTranslation(['receive', 'common']);
-  const across = useCompact() ? 72 : 104;
+  const across = usePanelHeight();
   return (
     <Row>
       <Readout
