@@ -34,3 +34,29 @@ test('10,000 sessions with 200,000 attempts import and export, with progress sho
   expect(undated(await exportText(page)) === undated(text)).toBe(true);
   expect(await valuesDrawn('Exporting')).toBeGreaterThan(10);
 });
+
+test('closing the app in the middle of a large import changes nothing', async ({
+  page,
+}) => {
+  const before = backupOf(30);
+  await openApp(page, 'settings');
+  for (const backup of [before, backupOf(10_000)]) {
+    await pickBackup(page, backup);
+    await button(page, 'Replace').waitFor({ timeout: 0 });
+    await tapAnew(button(page, 'Replace'));
+  }
+  // By then the transaction has outgrown SQLite's cache, and reached the file.
+  await Promise.all([
+    page.waitForEvent('load', { timeout: 0 }),
+    page.getByRole('progressbar', { name: 'Saving' }).evaluate((bar) => {
+      const watch = new MutationObserver(() => {
+        if (bar.ariaValueNow < 80) return;
+        Worker.prototype.postMessage = () => undefined;
+        location.reload();
+      });
+      watch.observe(bar, { attributes: true });
+    }),
+  ]);
+  await page.getByTestId('tab-settings').tap();
+  expect(JSON.parse(await exportText(page))).toMatchObject(before);
+});

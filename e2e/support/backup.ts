@@ -3,8 +3,10 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { backupFile } from '@/core/backup/file';
+import { backupOf } from '@/test/backups';
 
-import { button } from './fixtures';
+import { button, openTab } from './fixtures';
+import { editDatabase } from './storage';
 import { tapAnew } from './taps';
 
 export async function exportText(page: Page): Promise<string> {
@@ -34,4 +36,25 @@ export async function pickBackup(
     mimeType: 'text/plain',
     buffer: Buffer.from(text),
   });
+}
+
+/** From Settings: an import's dialog and notices, then the app without a database. */
+export async function visitDataScreens(
+  page: Page,
+  stop: (name: string) => Promise<void>,
+): Promise<void> {
+  await pickBackup(page, 'not a backup');
+  await stop('refused import');
+  await pickBackup(page, backupOf(500));
+  await button(page, 'Replace').waitFor();
+  await stop('import dialog');
+  await tapAnew(button(page, 'Replace'));
+  await button(page, 'Undo').waitFor();
+  await stop('notice with Undo');
+  await editDatabase(page, 'DROP TABLE Progress');
+  await page.goto('/');
+  await button(page, 'Try again').waitFor();
+  await stop('damaged database');
+  await openTab(page, 'key');
+  await stop('Key with nothing being saved');
 }
