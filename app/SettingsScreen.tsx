@@ -10,10 +10,12 @@ import { SwitchCard } from '@/components/common/SwitchCard';
 import { ToneStyleCard } from '@/components/common/ToneStyleCard';
 import { percentText } from '@/components/common/wording';
 import { SpeedCards } from '@/components/course/SpeedCards';
+import { KeySettingCards } from '@/components/key/KeySettingCards';
 import { speedIn } from '@/core/course/speed';
 import { TIER_WPM, TIERS } from '@/core/keying/tiers';
 import { SETTING_RANGES, type Settings } from '@/core/records/settings';
 import { usePlayer } from '@/hooks/usePlayer';
+import { unmatchHand } from '@/store/hand';
 import { changeSettings, useSaved } from '@/store/saved';
 
 import { SettingsData } from './SettingsData';
@@ -60,6 +62,11 @@ export function SettingsScreen(): ReactElement {
         chosen={settings.tier}
         nameOf={(tier) => t(`common:tiers.${tier}`)}
         onChoose={(tier) => changeSettings({ tier })}
+      />
+      <KeySettingCards
+        settings={settings}
+        onChange={changeSettings}
+        onUnmatch={unmatchHand}
       />
       <SwitchCard
         title={t('common:farnsworth')}

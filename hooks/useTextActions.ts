@@ -11,7 +11,7 @@ import { logError } from '@/services/errorLog';
 import { showError, showNotice } from '@/store/notice';
 import { addMessage } from '@/store/saved';
 
-export async function copyText(text: string): Promise<void> {
+async function copyText(text: string): Promise<void> {
   const copied = await setStringAsync(text).catch((error) =>
     logError('clipboard.copy', error),
   );
@@ -19,10 +19,7 @@ export async function copyText(text: string): Promise<void> {
   else showError('notices.copyFailed');
 }
 
-export async function saveText(
-  text: string,
-  source: MessageSource,
-): Promise<void> {
+async function saveText(text: string, source: MessageSource): Promise<void> {
   if (messageLength(text) > MESSAGE_LIMIT) {
     const values = { limit: MESSAGE_LIMIT };
     return showError('notices.messageTooLong', { values });

@@ -54,8 +54,11 @@ export async function startWalk(page, apartMs) {
 
 async function importProfile({ page, twice, tab }) {
   await twice(tab('settings'), 'Settings');
-  await pickBackup(page, profile());
+  const pickers = [];
+  page.on('filechooser', (picker) => pickers.push(picker));
+  await pickBackup(page, profile(), twice);
   await twice('Replace', button(page, 'Undo'));
+  expect(pickers).toHaveLength(1);
 }
 
 async function answerWithDot(page) {
@@ -126,6 +129,18 @@ export const WALKS = {
     await twice(tab('chart'), 'Chart');
     await twice('Show the tree full screen', 'Tree');
     await twice('Back', 'Chart');
+  },
+
+  async 'the Key tab'({ page, twice, tab }) {
+    const text = page.getByTestId('keyed-text');
+    await twice(tab('key'), 'Key');
+    const slowR = [200, 200, 600, 200, 200, 700];
+    await (await fingerOnKey(page)).key(...Array(4).fill(slowR).flat());
+    await twice('Match my hand');
+    await expect(text).toHaveText('RRRR');
+    await twice('Clear', button(page, 'Undo'));
+    await twice('Undo');
+    await expect(text).toHaveText('RRRR');
   },
 
   async 'a lesson'({ page, twice, learn }) {

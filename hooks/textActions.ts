@@ -1,1 +1,0 @@
-export { copyText, saveText } from './useTextActions';
