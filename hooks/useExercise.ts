@@ -72,6 +72,7 @@ export function useExercise(covered: boolean): ExerciseInHand {
   const settings = useSaved((saved) => saved.settings);
   const screenReader = useScreenReader() || settings.screenReader;
   const { wpm } = playedSpeed(settings, plan);
+  const limits = keyLimitsOf(settings);
   const { play, stop } = usePlayer();
   const outputs = useOutputs('exercise', wpm);
   const silence = exercise.form.present === 'signal' ? outputs.silence : null;
@@ -80,6 +81,10 @@ export function useExercise(covered: boolean): ExerciseInHand {
   const { paused, interrupted, setInterrupted } = useExercisePause(wanted);
 
   useEffect(() => useExerciseRun.setState({ screenReader }), [screenReader]);
+  useEffect(
+    () => sendToExercise({ type: 'limitsChanged' }),
+    [limits.dashFromMs],
+  );
 
   const playCue = useEffectEvent(async (cue: Cue) => {
     const ending = await play(
@@ -103,7 +108,7 @@ export function useExercise(covered: boolean): ExerciseInHand {
     plan,
     exercise,
     unmet,
-    limits: keyLimitsOf(settings),
+    limits,
     outputs,
     audible: audible(settings),
     screenReader,

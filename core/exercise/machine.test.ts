@@ -103,6 +103,17 @@ describe('the introduction', () => {
     );
   });
 
+  it('reads a wrong try again when the limits change, but never a scored answer', () => {
+    const slowK = keyed(0, 500, 650, 830, 980, 1480);
+    const tried = ['K', ''].map((toIntroduce) =>
+      play(lesson('KM', toIntroduce), slowK, 'done'),
+    );
+    conditions.limits = keyLimitsOf({ ...INITIAL_SETTINGS, tier: 'relaxed' });
+    expect(
+      tried.map((each) => play(each, 'limitsChanged').verdict.right),
+    ).toEqual([true, false]);
+  });
+
   it('can be skipped straight to prompt 1, and its replays are free', () => {
     const skipped = play(lesson('MK', 'KM'), 'help', 'skip');
     expect([phaseOf(skipped), playing(skipped), skipped.helped]).toEqual([

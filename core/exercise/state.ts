@@ -64,6 +64,8 @@ export type ExerciseEvent =
         /** Replay, or Show me. */
         | 'help'
         | 'nextCue'
+        /** Gives a wrong try in an introduction another look. */
+        | 'limitsChanged'
         /** Go on from an introduction or a verdict. */
         | 'next'
         | 'skip'
@@ -97,6 +99,10 @@ export function targetOf({
   prompt,
 }: Exercise): readonly Sendable[] {
   return toIntroduce.length > 0 ? toIntroduce.slice(0, 1) : prompt.target;
+}
+
+export function targetCue(exercise: Exercise): Cue {
+  return { signs: targetOf(exercise), role: 'target' };
 }
 
 /** The target of an exercise that asks single characters. */
