@@ -5,9 +5,7 @@ import { visitScreens } from './support/screens';
 
 /** Does what a phone's largest text setting does: 2×, up to each text's own limit. */
 function enlargeText() {
-  for (const element of document.querySelectorAll(
-    '[dir=auto]:not([data-enlarged])',
-  )) {
+  for (const element of document.querySelectorAll('[dir=auto]')) {
     const key = Object.keys(element).find((name) =>
       name.startsWith('__reactFiber'),
     );
@@ -25,9 +23,33 @@ function enlargeText() {
           : (props.maxFontSizeMultiplier ?? 2),
       );
     }
+    if (scale === 1) continue;
+    element.dataset.ownSize = element.style.fontSize;
     element.style.fontSize = `${scale * parseFloat(getComputedStyle(element).fontSize)}px`;
-    element.dataset.enlarged = '';
   }
+}
+
+function restoreText() {
+  for (const element of document.querySelectorAll('[data-own-size]')) {
+    element.style.fontSize = element.dataset.ownSize;
+    delete element.dataset.ownSize;
+  }
+}
+
+/** A new size is measured and drawn over several frames. */
+async function settleLayout() {
+  let quietFrames = 0;
+  const observer = new MutationObserver(() => (quietFrames = 0));
+  observer.observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+  });
+  for (let frame = 0; quietFrames++ < 4 && frame < 20; frame++)
+    await new Promise((resolve) =>
+      requestAnimationFrame(() => setTimeout(resolve)),
+    );
+  observer.disconnect();
 }
 
 /** Controls that are too small, and anything that spills out of what holds it. */
@@ -77,6 +99,7 @@ function findLayoutFaults() {
 }
 
 test('axe finds no serious fault on any screen', async ({ page }) => {
+  test.slow();
   await visitScreens(page, async (screen) => {
     const { violations, passes } = await new AxeBuilder({ page }).analyze();
     const serious = violations
@@ -89,21 +112,31 @@ test('axe finds no serious fault on any screen', async ({ page }) => {
   });
 });
 
-for (const [name, width, height, largeText] of [
-  ['a small phone', 320, 568, false],
-  ['a small phone with large text', 320, 568, true],
-  ['a phone with large text', 390, 844, true],
-  ['a tablet', 820, 1180, false],
-  ['a tablet on its side', 1280, 800, false],
+for (const [text, sizes] of [
+  ['normal', ['320x568', '820x1180', '1280x800']],
+  ['large', ['320x568', '390x844']],
 ]) {
-  test(`nothing is cut off or under 44 dp on ${name}`, async ({
+  test(`nothing is cut off or too small in ${text} text, at ${sizes.join(', ')}`, async ({
     page,
   }, info) => {
-    await page.setViewportSize({ width, height });
+    test.slow();
     await visitScreens(page, async (screen) => {
-      if (largeText) await page.evaluate(enlargeText);
-      await page.screenshot({ path: info.outputPath(`${screen}.png`) });
-      expect.soft(await page.evaluate(findLayoutFaults), screen).toEqual([]);
+      for (const size of sizes) {
+        const [width, height] = size.split('x').map(Number);
+        await page.setViewportSize({ width, height });
+        await page.evaluate(settleLayout);
+        if (text === 'large') {
+          await page.evaluate(enlargeText);
+          await page.evaluate(settleLayout);
+        }
+        const faults = await page.evaluate(findLayoutFaults);
+        if (faults.length > 0 || process.env.SCREENSHOTS)
+          await page.screenshot({
+            path: info.outputPath(`${size} ${screen}.png`),
+          });
+        expect.soft(faults, `${screen} at ${size}`).toEqual([]);
+        await page.evaluate(restoreText);
+      }
     });
   });
 }

@@ -160,7 +160,7 @@ test('someone from release 1.0.0 keeps their medal, and is pointed to Listen', a
   await openApp(page);
   await writeDatabaseFile(page, readFileSync('test/fixtures/version-1.db'));
   await openApp(page);
-  await shows(page, 'You have not picked out K M by ear yet.');
+  await shows(page, 'Learn to recognise K M by ear.');
   await expect(button(page, 'Hear M, New')).toBeVisible();
   await button(page, 'Progress').tap();
   await expect(page.getByText(/keyed back 34 of 40/)).toBeVisible();

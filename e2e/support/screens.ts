@@ -2,6 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { idealHand, timesOf } from '@/test/hands';
+
+import { visitDataScreens } from './backup';
 import { fingerOnKey } from './finger';
 import { button, expect, openApp, openTab } from './fixtures';
 import { editDatabase, writeDatabaseFile } from './storage';
@@ -97,9 +100,11 @@ export async function visitScreens(
   await stop('Key with buttons');
   await page.getByRole('switch', { name: 'Dot and Dash buttons' }).tap();
   const finger = await fingerOnKey(page);
-  await finger.key(...Array(4).fill([130, 60, 390, 60, 130, 300]).flat());
-  await expect(button(page, 'Dismiss')).toBeVisible();
+  await finger.key(...timesOf('SOS SOS', idealHand(190)));
+  await expect(button(page, 'Match my hand')).toBeVisible();
   await stop('Key with a hint');
+  await tap('Paddles');
+  await stop('Key with paddles');
   await tap('Playback');
   await page.getByRole('textbox').fill('Señor, CQ CQ from the scout camp');
   await stop('Playback');
@@ -116,4 +121,6 @@ export async function visitScreens(
   await stop('Settings');
   await tap('Reset progress');
   await stop('reset dialog');
+  await tap('Cancel');
+  await visitDataScreens(page, stop);
 }

@@ -22,7 +22,7 @@ export const course = {
   reasons: {
     meet: 'Meet {{tokens}}.',
     pass: 'Score {{pass}} to pass this level.',
-    unread: 'You have not picked out {{tokens}} by ear yet.',
+    unread: 'Learn to recognise {{tokens}} by ear.',
     weak: 'You often miss {{tokens}} by ear.',
     due_one: '1 character is due.',
     due_other: '{{count}} characters are due.',
