@@ -118,7 +118,7 @@ export function ReceiveScreen(): ReactElement {
           />
         }
       />
-      {/* Advice and notices take their room from the text, so no control moves. */}
+      {/* Advice and notices take their room from the text, not from the controls. */}
       <Card style={[styles.text, compact && styles.compact]}>
         <LiveCopy />
         <LiveSymbols />
@@ -126,7 +126,7 @@ export function ReceiveScreen(): ReactElement {
           <StatusLine
             status={status}
             advisedSensitivity={reception.advisedSensitivity}
-            onFollowAdvice={reception.followAdvice}
+            onFollowAdvice={reception.setSensitivity}
           />
         )}
       </Card>

@@ -1,7 +1,8 @@
+import { mp3File, openRecording } from '@/bench/app/soundFiles';
 import { inRoom } from '@/bench/decoder/recording';
 
 import { button, expect, openApp, test } from './support/fixtures';
-import { encodedFile, openRecording, wavFile } from './support/recordings';
+import { oggFile, wavFile } from './support/recordings';
 import { tapAnew } from './support/taps';
 
 const PANGRAM = 'THE QUICK BROWN FOX JUMPS OVER THE LAZY DOG';
@@ -10,17 +11,7 @@ const status = (page) => page.getByTestId('received-status');
 const take = (text, changes = {}) =>
   inRoom(text, 20, { toneDb: -12, ...changes });
 
-/** The pangram, over and over for this long. */
-async function longMp3(minutes) {
-  const sound = take(PANGRAM);
-  const times = Math.ceil(
-    (60 * minutes * sound.sampleRate) / sound.samples.length,
-  );
-  return {
-    mp3: await encodedFile('mp3', sound, times),
-    text: `${PANGRAM} `.repeat(times),
-  };
-}
+const longMp3 = (minutes) => mp3File(take(PANGRAM), 60 * minutes);
 
 // No test here is given the microphone.
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -40,8 +31,8 @@ test('any format, channel count, depth and rate reads the same, offline', async 
     'float.wav': wavFile(paris, { rate: 96_000, depth: '32f' }),
     'surround.wav': wavFile(paris, { channels: 6 }),
     'streamed.wav': streamed,
-    'paris.ogg': await encodedFile('ogg', paris),
-    'misnamed.wav': await encodedFile('mp3', paris),
+    'paris.ogg': await oggFile(paris),
+    'misnamed.wav': (await mp3File(paris)).mp3,
   };
   let text = '';
   for (const [name, file] of Object.entries(files)) {
@@ -55,7 +46,7 @@ test('any format, channel count, depth and rate reads the same, offline', async 
 });
 
 test('a ten-minute MP3 is read while the screen answers', async ({ page }) => {
-  const { mp3, text } = await longMp3(10);
+  const { mp3, times } = await longMp3(10.5);
   // Only a page that gets to draw during the work sees the bar move.
   await page.evaluate(() => {
     window.drawn = new Set();
@@ -71,7 +62,7 @@ test('a ten-minute MP3 is read while the screen answers', async ({ page }) => {
   await expect(status(page)).toContainText('End of the recording', {
     timeout: 120_000,
   });
-  await expect(received(page)).toHaveText(text);
+  await expect(received(page)).toHaveText(`${PANGRAM} `.repeat(times));
   expect(await page.evaluate(() => window.drawn.size)).toBeGreaterThan(2);
 });
 
@@ -94,11 +85,8 @@ test('the text follows its end until it is scrolled back, and Cancel keeps it', 
         { intervals: [50] },
       )
       .toBe(true);
-  const { mp3 } = await longMp3(1);
-  const cdp = await page.context().newCDPSession(page);
-  await openRecording(page, 'long.mp3', Buffer.concat(new Array(40).fill(mp3)));
-  // As on a phone, so that the recording outlasts the test on any machine.
-  await cdp.send('Emulation.setCPUThrottlingRate', { rate: 3 });
+  const { mp3 } = await longMp3(60);
+  await openRecording(page, 'long.mp3', mp3);
   await followsPast(100);
 
   await scroller.evaluate((element) => (element.scrollTop = 20));
@@ -128,14 +116,14 @@ test('a refusal names its cause, and no text is lost, by Clear either', async ({
   await openRecording(page, 'two.wav', wavFile({ ...first, samples }));
   await expect(status(page)).toContainText('End of the recording');
 
-  const { mp3 } = await longMp3(1);
+  const { mp3 } = await longMp3(61);
   for (const [name, file, message] of [
     [
       'notes.mp3',
       Buffer.from('Not sound at all. '.repeat(999)),
       'Not a sound file',
     ],
-    ['night.mp3', Buffer.concat(new Array(61).fill(mp3)), 'over an hour'],
+    ['night.mp3', mp3, 'over an hour'],
     ['empty.wav', Buffer.alloc(0), 'Not a sound file'],
     [
       'quiet.wav',

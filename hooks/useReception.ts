@@ -40,21 +40,17 @@ function pickRecording(): Promise<PickedFile | null> {
 }
 
 function setSensitivity(sensitivity: number): void {
+  const raised = sensitivity > useSaved.getState().settings.sensitivity;
   applySensitivity(sensitivity);
   void changeSettings({ sensitivity });
-}
-
-function followAdvice(sensitivity: number): void {
-  setSensitivity(sensitivity);
-  if (recording && useReceiver.getState().status === 'tooFaint')
+  if (raised && recording && useReceiver.getState().status === 'tooFaint')
     void read(recording.file);
 }
 
 interface Reception extends Receiver {
   readonly sensitivity: number;
+  /** Raising it also reads a recording again that was too faint. */
   setSensitivity(sensitivity: number): void;
-  /** Also reads a recording again that was too faint. */
-  followAdvice(sensitivity: number): void;
   toggleMicrophone(): void;
   openSettings(): Promise<boolean>;
   openRecording(): void;
@@ -75,7 +71,6 @@ export function useReception(): Reception {
     ...receiver,
     sensitivity,
     setSensitivity,
-    followAdvice,
     toggleMicrophone: listening.toggle,
     openSettings: listening.openSettings,
     async openRecording() {

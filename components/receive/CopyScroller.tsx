@@ -70,6 +70,6 @@ export function CopyScroller({
 
 const styles = StyleSheet.create({
   // The text takes the room that is left, and never makes its page longer.
-  frame: { flexGrow: 1, minHeight: 48 },
+  frame: { flexGrow: 1, minHeight: 32 },
   latest: { position: 'absolute', right: 0, bottom: 0 },
 });

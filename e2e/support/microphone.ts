@@ -1,26 +1,9 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import type { Page } from '@playwright/test';
 
+import { withMicrophone, type Sound } from '@/bench/app/soundFiles';
 import { inRoom } from '@/bench/decoder/recording';
-import { wavOf } from '@/core/tone/wav';
-import { launchOptions } from '@/scripts/chromium';
 
 import { test as base } from './fixtures';
-
-/** PARIS at 15 WPM from 30 cm, then the empty room for a long while. */
-function parisInRoom(): Uint8Array {
-  const { samples, sampleRate } = inRoom('PARIS', 15, {
-    leadSeconds: 1.5,
-    tailSeconds: 25,
-  });
-  return wavOf(
-    Int16Array.from(samples, (sample) => sample * 32_767),
-    sampleRate,
-  );
-}
 
 /** Keeps each track that the page is given, and can have the next request fail. */
 const WATCH = `(() => {
@@ -35,29 +18,24 @@ const WATCH = `(() => {
   };
 })()`;
 
-/** Chromium's microphone plays the WAV, from its start at each capture. */
-export const test = base.extend({
-  launchOptions: [
-    async ({ browserName: _ }, provide) => {
-      const folder = mkdtempSync(join(tmpdir(), 'morse-microphone-'));
-      const wav = join(folder, 'paris.wav');
-      writeFileSync(wav, parisInRoom());
-      await provide(
-        launchOptions(
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-audio-capture=${wav}%noloop`,
-        ),
-      );
-      rmSync(folder, { recursive: true });
+/** Tests whose microphone hears this sound, from its start at each capture. */
+export const testHearing = (sound: () => Sound) =>
+  base.extend({
+    launchOptions: [
+      ({ browserName: _ }, provide) => withMicrophone(sound(), provide),
+      { scope: 'worker' },
+    ],
+    permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
+    page: async ({ page }, provide) => {
+      await page.addInitScript(WATCH);
+      await provide(page);
     },
-    { scope: 'worker' },
-  ],
-  permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
-  page: async ({ page }, provide) => {
-    await page.addInitScript(WATCH);
-    await provide(page);
-  },
-});
+  });
+
+/** PARIS at 15 WPM from 30 cm, then the empty room for a long while. */
+export const test = testHearing(() =>
+  inRoom('PARIS', 15, { leadSeconds: 1.5, tailSeconds: 25 }),
+);
 
 /** The settings of each capture that is still open. */
 export function openCaptures(page: Page): Promise<MediaTrackSettings[]> {

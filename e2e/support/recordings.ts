@@ -1,13 +1,7 @@
-import type { Page } from '@playwright/test';
-import { createMp3Encoder, createOggEncoder } from 'wasm-media-encoders';
+import { createOggEncoder } from 'wasm-media-encoders';
 import { WaveFile } from 'wavefile';
 
-import { button } from './fixtures';
-
-interface Sound {
-  readonly samples: Float32Array;
-  readonly sampleRate: number;
-}
+import type { Sound } from '@/bench/app/soundFiles';
 
 /** The sound is on the last channel alone. */
 export function wavFile(
@@ -27,31 +21,11 @@ export function wavFile(
   return Buffer.from(wav.toBuffer());
 }
 
-/** The sound, so many times over. */
-export async function encodedFile(
-  format: 'mp3' | 'ogg',
-  { samples, sampleRate }: Sound,
-  times = 1,
-) {
-  const encoder = await (format === 'mp3'
-    ? createMp3Encoder()
-    : createOggEncoder());
-  encoder.configure({
-    sampleRate,
-    channels: 1,
-    ...(format === 'mp3' && { bitrate: 32 }),
-  });
-  // The encoder reuses its buffer, so each part is copied.
-  const parts = Array.from({ length: times }, () =>
+export async function oggFile({ samples, sampleRate }: Sound) {
+  const encoder = await createOggEncoder();
+  encoder.configure({ sampleRate, channels: 1 });
+  return Buffer.concat([
     Buffer.from(encoder.encode([samples])),
-  );
-  return Buffer.concat([...parts, encoder.finalize()]);
-}
-
-export async function openRecording(page: Page, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Open a recording').tap();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+    encoder.finalize(),
+  ]);
 }
