@@ -119,6 +119,7 @@ it('says why Playback, the Chart and the previews are silent at volume 0', async
     () =>
       tap('Back')
         .then(() => openTab('chart'))
+        .then(() => wait(50))
         .then(() => tap(/^Hear prosign SK, .*End of contact/)),
     () => openTab('settings').then(() => tap('Buzz', 'radio')),
   ];

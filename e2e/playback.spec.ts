@@ -17,6 +17,7 @@ import {
   setBackground,
   test,
 } from './support/fixtures';
+import { seeSignal, watchScreenLight } from './support/lightProbe';
 import { field, openPlayback, play, toggle } from './support/playback';
 import { editDatabase } from './support/storage';
 import { tapAnew } from './support/taps';
@@ -204,6 +205,24 @@ test('Repeat sends the message again, a word apart, until it is switched off', a
   // Over five dots, a gap is a word gap.
   expect(Math.min(...gapsBetween(await takeTones(page)))).toBeGreaterThan(300);
 });
+
+for (const [wpm, least, most] of [
+  [7, 1, 1],
+  [8, 0.01, 0.03],
+]) {
+  test(`at ${wpm} WPM the light fills at most ${100 * most}% of the screen`, async ({
+    page,
+  }) => {
+    await openPlayback(page, wpm);
+    await watchScreenLight(page);
+    await play(page, 'R');
+    const flashes = await seeSignal(page);
+    expect(textOfTones(flashes, 1200 / wpm)).toBe('R');
+    expect(flashes.filter(({ area }) => area < least || area > most)).toEqual(
+      [],
+    );
+  });
+}
 
 test('Stop ends a tone without a click', async ({ page }) => {
   await openPlayback(page, 5);

@@ -47,6 +47,8 @@ export function MessageField({
         multiline
         maxLength={CUT_AT}
         autoCorrect={false}
+        // iOS's other keyboards turn a typed "--" into one long dash.
+        keyboardType="ascii-capable"
         autoCapitalize="characters"
         keyboardAppearance="dark"
         placeholder={t('placeholder')}

@@ -45,6 +45,7 @@ describe('typed and pasted text', () => {
     ['a 👍🏽 b', 'A B', ['👍🏽']],
     ['👨‍👩‍👧 1️⃣', '', ['👨‍👩‍👧', '1️⃣']],
     ['\ufeffs\u200bo\u00ads\u200d\u001a', 'SOS', []],
+    ['\x1b[32mok\x1b[0m', 'OK', []],
     ['   ', '', []],
     ['73<sk> <SOS>', '73<SK> <SOS>', []],
     ['<AR><bt><Kn>', '+=(', []],

@@ -35,15 +35,20 @@ function writtenLength(glyphs: readonly Glyph[]): number {
   );
 }
 
+/** What a terminal's log has round coloured text. */
+const COLOUR_CODES = /\x1b\[[\d;]*m/g;
+
 export function readMessage(typed: string): Message {
-  const written = typed.length > FIELD_LIMIT ? null : readWrittenMorse(typed);
+  const text =
+    typed.length > FIELD_LIMIT ? '' : typed.replace(COLOUR_CODES, '');
+  const written = readWrittenMorse(text);
   const length = written ? writtenLength(written) : messageLength(typed);
   const fits = length <= MESSAGE_LIMIT;
   return {
     written: written !== null,
     length,
-    glyphs: fits ? (written ?? readTypedText(typed)) : [],
-    stray: fits && !written ? strayInMorse(typed) : null,
+    glyphs: fits ? (written ?? readTypedText(text)) : [],
+    stray: fits && !written ? strayInMorse(text) : null,
   };
 }
 

@@ -44,12 +44,10 @@ export function lengthOf(spans: readonly Span[]): number {
   return last ? endOf(last) - spans[0].startMs : 0;
 }
 
-export function markOf(durationMs: number, dotMs: number): MorseMark {
-  return durationMs < DASH_FROM_DOTS * dotMs ? '.' : '-';
-}
-
 export function patternKeyed(presses: readonly Span[], dotMs: number): string {
-  return presses.map((press) => markOf(press.durationMs, dotMs)).join('');
+  return presses
+    .map(({ durationMs }) => (durationMs < DASH_FROM_DOTS * dotMs ? '.' : '-'))
+    .join('');
 }
 
 function dotsIn(mark: MorseMark): number {
@@ -82,17 +80,6 @@ export function patternSpans(
     startMs = endOf(span) + dotMs;
     return span;
   });
-}
-
-/** Adds a mark of ideal length, one ideal gap after the last. */
-export function withIdealMark(
-  presses: readonly Span[],
-  mark: MorseMark,
-  dotMs: number,
-): Span[] {
-  const last = presses.at(-1);
-  const fromMs = last ? endOf(last) + dotMs : 0;
-  return [...presses, ...patternSpans(mark, dotMs, fromMs)];
 }
 
 /** Stands between the patterns of two words. */

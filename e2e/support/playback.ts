@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect, openApp } from './fixtures';
+import { button, expect, openApp, openTab } from './fixtures';
 
 export const field = (page: Page) =>
   page.getByRole('textbox', { name: 'Message' });
@@ -9,7 +9,13 @@ export const toggle = (page: Page, name: string) =>
   page.getByRole('switch', { name, exact: true });
 
 export async function openPlayback(page: Page, wpm = 15) {
-  await openApp(page, 'key');
+  await openApp(page);
+  await showPlayback(page, wpm);
+}
+
+/** From any tab, with the slider still at its first value. */
+export async function showPlayback(page: Page, wpm: number) {
+  await openTab(page, 'key');
   await button(page, 'Playback').tap();
   const slider = page.getByRole('slider', { name: 'Speed' });
   for (let step = 0; step < Math.abs(wpm - 15); step++)

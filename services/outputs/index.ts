@@ -15,6 +15,8 @@ import {
 
 /** Time for the eye to find the lamp, where no sound calls it there. */
 const SILENT_LEAD_MS = 400;
+/** Light and touch come about half a frame after they are asked for. */
+const AHEAD_OF_SOUND_MS = 8;
 
 export interface Signal {
   /** Never rejects. Every output is off by the time that it resolves. */
@@ -37,7 +39,13 @@ function soundPacer(spans: readonly Span[], sound: Sound, end: End): Pacer {
     sounding = false;
     end(ending);
   });
-  return { clock: tones.positionMs, release: () => sounding && tones.stop() };
+  return {
+    clock() {
+      const atMs = tones.positionMs();
+      return atMs === null ? null : atMs + AHEAD_OF_SOUND_MS;
+    },
+    release: () => sounding && tones.stop(),
+  };
 }
 
 /** A muted file would keep time too, but would stop the user's music. */
