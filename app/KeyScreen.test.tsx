@@ -17,12 +17,10 @@ import {
   touch,
   wait,
 } from '@/test/phone';
+import { textIn } from '@/test/textIn';
 import { putFinger } from '@/test/touchScreen';
 
-const flatText = (node) =>
-  typeof node === 'string' ? node : node.children.map(flatText).join('');
-const keyedText = () =>
-  flatText(screen.getByTestId('keyed-text', { includeHiddenElements: true }));
+const keyedText = () => textIn('keyed-text');
 const toneLengths = () =>
   tones.log.keyed.map(({ startMs, stopMs }) => stopMs - startMs);
 const vibrate = jest

@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { Root } from '@/app/Root';
-import { patternKeyed } from '@/core/morse/timing';
 import { openRepository } from '@/services/storage';
 import { tones as toneSource } from '@/services/tones';
 import { useDraft } from '@/store/draft';
@@ -94,4 +93,8 @@ export const keyPattern = (pattern) =>
   );
 
 /** The pattern of the last sound, known only from its tones. */
-export const lastHeard = () => patternKeyed(tones.log.played.at(-1).spans, 80);
+export const lastHeard = () =>
+  tones.log.played
+    .at(-1)
+    .spans.map(({ durationMs }) => (durationMs < 160 ? '.' : '-'))
+    .join('');

@@ -44,10 +44,6 @@ export function lengthOf(spans: readonly Span[]): number {
   return last ? endOf(last) - spans[0].startMs : 0;
 }
 
-export function patternKeyed(presses: readonly Span[], dotMs: number): string {
-  return presses
-    .map(({ durationMs }) => (durationMs < DASH_FROM_DOTS * dotMs ? '.' : '-'))
-    .join('');
 }
 
 function dotsIn(mark: MorseMark): number {

@@ -69,7 +69,10 @@ const TAP = `(() => {
   AudioNode.prototype.connect = function (target, ...rest) {
     if (this instanceof GainNode && target instanceof AudioDestinationNode) {
       ear.engines.push(this.context);
-      recorder(this.context, 'key').then((node) => connect.call(this, node));
+      recorder(this.context, 'key').then((node) => {
+        connect.call(this, node);
+        ear.recordsKey = true;
+      });
     }
     return connect.call(this, target, ...rest);
   };

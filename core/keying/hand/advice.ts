@@ -85,10 +85,14 @@ function mayBeMeant(
 function evidenceOf(
   { hand, seen }: HandFit,
   kind: keyof Hand,
+  recentGapsMs: readonly number[],
 ): readonly number[] {
   // Between two SOS there is one word gap, which counts if it stands well out.
   if (kind === 'wordGapMs') {
-    return seen[kind].filter((gapMs) => gapMs > WIDEST_KIND * hand.letterGapMs);
+    return seen[kind].filter(
+      (gapMs) =>
+        gapMs > WIDEST_KIND * hand.letterGapMs && recentGapsMs.includes(gapMs),
+    );
   }
   const few = kind.endsWith('GapMs') && seen[kind].length < LEAST_GAPS;
   return few ? [] : seen[kind];
@@ -109,7 +113,7 @@ function findFault(
       : 0;
   const found = FAULTS.flatMap(([fault, kind, side, limit]) => {
     const ofGaps = limit !== 'dashFromMs';
-    const seen = evidenceOf(fit, kind);
+    const seen = evidenceOf(fit, kind, gapsMs);
     if (seen.length === 0 || (ofGaps && reading === 'character')) return [];
     const over = side === 'over';
     const crosses = (lengthMs: number): boolean =>

@@ -17,8 +17,11 @@ const DISTINCT = { marks: 1.9, letterGap: 1.6, wordGap: 1.45 } as const;
 const ALIKE = 1.4;
 /** The longest of a kind over its shortest, when each varies by a quarter. */
 export const WIDEST_KIND = 1.7;
-/** Among a few lengths, a wide step is more often chance. */
-const STEP_BETWEEN_KINDS = { many: 1.28, fewer: 1.4, manyFrom: 4 } as const;
+/**
+ * The lesser step is enough among many gaps with no longer kind in sight, as
+ * when two SOS have a short word gap between them.
+ */
+const STEP_BETWEEN_KINDS = { clear: 1.4, likely: 1.28, likelyFrom: 5 } as const;
 /** A length further than this from its kind is a slip, and is left out. */
 export const SLIP = 2;
 /** A hand is steady when this share of its presses is clearly a dot or a dash. */
@@ -65,13 +68,11 @@ function splitMarks(sorted: readonly number[]): number[][] {
 }
 
 /** The larger side of the widest step, if that is wide enough to part two kinds. */
-function withoutStrays(sorted: number[]): number[] {
+function withoutStrays(sorted: number[], leastStep: number): number[] {
   const steps = sorted.map((ms, at) => ms / sorted[Math.max(0, at - 1)]);
   const cut = steps.indexOf(Math.max(...steps));
-  const side =
-    cut >= sorted.length / 2 ? sorted.slice(0, cut) : sorted.slice(cut);
-  const { many, fewer, manyFrom } = STEP_BETWEEN_KINDS;
-  return steps[cut] < (side.length < manyFrom ? fewer : many) ? sorted : side;
+  if (steps[cut] < leastStep) return sorted;
+  return cut >= sorted.length / 2 ? sorted.slice(0, cut) : sorted.slice(cut);
 }
 
 /** The shortest kind among some gaps that is more than a stray or two. */
@@ -80,9 +81,17 @@ function shortestKind(sorted: readonly number[]): number[] {
     const first = sorted.filter(
       (ms) => ms >= shortest && ms <= shortest * WIDEST_KIND,
     );
-    if (first.length > sorted.length / 4) {
-      return withoutStrays(near(sorted, mean(first), ALIKE));
-    }
+    if (first.length <= sorted.length / 4) continue;
+    const longest = first[first.length - 1];
+    const next = sorted.find((ms) => ms > longest) ?? Infinity;
+    const nextInSight =
+      next > ALIKE * longest && next < DOTS_PER.letterGap * longest;
+    const kind = near(sorted, mean(first), ALIKE);
+    const { clear, likely, likelyFrom } = STEP_BETWEEN_KINDS;
+    return withoutStrays(
+      kind,
+      nextInSight || kind.length < likelyFrom ? clear : likely,
+    );
   }
   return [];
 }
