@@ -44,8 +44,6 @@ export function lengthOf(spans: readonly Span[]): number {
   return last ? endOf(last) - spans[0].startMs : 0;
 }
 
-}
-
 function dotsIn(mark: MorseMark): number {
   return mark === '.' ? 1 : DOTS_PER.dash;
 }
