@@ -8,7 +8,7 @@ import Animated, {
 
 import { tokenOf } from '@/core/morse/table';
 import { LETTER_NODES, pathOf, TREE_NODES } from '@/core/morse/tree';
-import { colour, glow } from '@/theme';
+import { glow } from '@/theme';
 
 import { TreeLayer } from './TreeLayer';
 import { layOutTree, type Point, type TreeLayout } from './treeLayout';

@@ -1,5 +1,5 @@
 // Jest takes this for the package, which crashes on import without a phone.
-// It answers as ExpoTorchModule does in Kotlin and in Swift.
+// It answers as its Kotlin and Swift do.
 export const [ON, OFF] = ['ON', 'OFF'];
 
 /** `refusal` is the code that calls are rejected with. At first there is no torch. */
