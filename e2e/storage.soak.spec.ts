@@ -41,10 +41,10 @@ test('reloading during a save, 50 times, never leaves half a lesson', async ({
 }) => {
   test.setTimeout(600_000);
   await openApp(page);
-  // The defaults, but with silent Dot and Dash buttons.
+  // The defaults, but with silent Dot and Dash buttons, and verdicts that wait.
   await editDatabase(
     page,
-    `INSERT INTO Settings VALUES (1, '{"keySound":false,"screenReader":true}')`,
+    `INSERT INTO Settings VALUES (1, '{"keySound":false,"keyButtons":true,"screenReader":true}')`,
   );
   await openApp(page);
   for (let round = 0; round < 50; round++) {

@@ -23,7 +23,7 @@ export interface Touch extends Point {
 }
 
 /** A stray touch is one meant for a control that is no longer under the finger. */
-export interface DoubleTapGuard {
+interface DoubleTapGuard {
   /** Whether this touch is stray. Asking changes nothing. */
   isStray(touch: Touch): boolean;
   /** A finger lands. Returns whether it is stray. */

@@ -3,7 +3,7 @@ import { describeError } from './describeError';
 const MOST_ENTRIES = 50;
 
 /** Where the log outlives the app. It is apart from the database, which may be what failed. */
-export interface LogFile {
+interface LogFile {
   read(): string;
   write(text: string): void;
 }

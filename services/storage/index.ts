@@ -37,7 +37,6 @@ async function disconnect(): Promise<void> {
 /** Closes first, or expo-sqlite would hand back the connection that failed. */
 async function connect(name = fileNames().at(-1)!): Promise<Database> {
   await disconnect();
-  if (engineFailed) restartEngine();
   engineFailed = true;
   connection = await openDatabaseAsync(name);
   engineFailed = false;
@@ -53,6 +52,7 @@ function deleteFile(name: string): Promise<void> {
 export async function openRepository(): Promise<Opened> {
   try {
     if (!(await claimDatabase())) return { fault: 'inUse' };
+    if (engineFailed) restartEngine();
     const database = await connect();
     return (await migrate(database))
       ? { repository: createSqlRepository(database) }
