@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 import { Page } from '@/components/common/Page';
-import { BackHeader } from '@/components/course/BackHeader';
+import { BackHeader } from '@/components/common/BackHeader';
 import { STOP_HEIGHT, StopCard } from '@/components/path/StopCard';
 import { goldAt, PATH } from '@/core/course/path';
 import { suggest } from '@/core/course/suggestion';

@@ -10,7 +10,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { SliderCard } from '@/components/common/SliderCard';
 import { SwitchCard } from '@/components/common/SwitchCard';
 import { ToneStyleCard } from '@/components/common/ToneStyleCard';
-import { BackHeader } from '@/components/course/BackHeader';
+import { BackHeader } from '@/components/common/BackHeader';
 import { MessageRow } from '@/components/playback/MessageRow';
 import type { SavedMessage } from '@/core/records/message';
 import { SETTING_RANGES } from '@/core/records/settings';

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ChoiceCard } from '@/components/common/ChoiceCard';
 import { Label } from '@/components/common/Label';
 import { Page } from '@/components/common/Page';
-import { BackHeader } from '@/components/course/BackHeader';
+import { BackHeader } from '@/components/common/BackHeader';
 import { SpeedCards } from '@/components/course/SpeedCards';
 import { CharacterPicker } from '@/components/practice/CharacterPicker';
 import { charactersAt } from '@/core/course/curriculum';

@@ -7,7 +7,7 @@ import { Label } from '@/components/common/Label';
 import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { BackHeader } from '@/components/course/BackHeader';
+import { BackHeader } from '@/components/common/BackHeader';
 import { CharacterBars } from '@/components/progress/CharacterBars';
 import { ConfusedPairs } from '@/components/progress/ConfusedPairs';
 import { PracticeCalendar } from '@/components/progress/PracticeCalendar';

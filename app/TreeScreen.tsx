@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeTree } from '@/components/common/CodeTree';
 import { Label } from '@/components/common/Label';
 import { Page } from '@/components/common/Page';
-import { BackHeader } from '@/components/course/BackHeader';
+import { BackHeader } from '@/components/common/BackHeader';
 import { colour } from '@/theme';
 
 import type { StackRoutes } from './routes';
