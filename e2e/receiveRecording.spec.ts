@@ -11,6 +11,8 @@ const status = (page) => page.getByTestId('received-status');
 const take = (text, changes = {}) =>
   inRoom(text, 20, { toneDb: -12, ...changes });
 
+const open = (page, name, content) =>
+  openRecording(page, test.info().outputPath(name), content);
 const longMp3 = (minutes) => mp3File(take(PANGRAM), 60 * minutes);
 
 // No test here is given the microphone.
@@ -36,7 +38,7 @@ test('any format, channel count, depth and rate reads the same, offline', async 
   };
   let text = '';
   for (const [name, file] of Object.entries(files)) {
-    await openRecording(page, name, file);
+    await open(page, name, file);
     await expect(received(page), name).toHaveText((text += 'PARIS '));
     await expect(status(page)).toContainText('End of the recording');
     await expect(page.getByTestId('received-wpm')).toHaveText(
@@ -58,7 +60,7 @@ test('a ten-minute MP3 is read while the screen answers', async ({ page }) => {
       requestAnimationFrame(look);
     })();
   });
-  await openRecording(page, 'long.mp3', mp3);
+  await open(page, 'long.mp3', mp3);
   await expect(status(page)).toContainText('End of the recording', {
     timeout: 120_000,
   });
@@ -86,7 +88,7 @@ test('the text follows its end until it is scrolled back, and Cancel keeps it', 
       )
       .toBe(true);
   const { mp3 } = await longMp3(60);
-  await openRecording(page, 'long.mp3', mp3);
+  await open(page, 'long.mp3', mp3);
   await followsPast(100);
 
   await scroller.evaluate((element) => (element.scrollTop = 20));
@@ -113,7 +115,7 @@ test('a refusal names its cause, and no text is lost, by Clear either', async ({
     ...first.samples,
     ...take('PARIS').samples,
   ]);
-  await openRecording(page, 'two.wav', wavFile({ ...first, samples }));
+  await open(page, 'two.wav', wavFile({ ...first, samples }));
   await expect(status(page)).toContainText('End of the recording');
 
   const { mp3 } = await longMp3(61);
@@ -131,14 +133,14 @@ test('a refusal names its cause, and no text is lost, by Clear either', async ({
       'No Morse found',
     ],
   ] as const) {
-    await openRecording(page, name, file);
+    await open(page, name, file);
     await expect(status(page), name).toContainText(message);
     await expect(received(page)).toHaveText('CQ CQ PARIS');
   }
 
   const sos = wavFile(take('SOS SOS'));
   await button(page, 'Clear').tap();
-  await openRecording(page, 'sos.wav', sos);
+  await open(page, 'sos.wav', sos);
   await expect(received(page)).toHaveText('SOS SOS');
   await button(page, 'Undo').tap();
   await tapAnew(button(page, 'Copy'));
