@@ -1,10 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { tokenOf } from '@/core/morse/table';
 import { LETTER_NODES, pathOf, TREE_NODES } from '@/core/morse/tree';
@@ -14,26 +11,42 @@ import { TreeLayer } from './TreeLayer';
 import { layOutTree, type Point, type TreeLayout } from './treeLayout';
 import { spokenToken } from './wording';
 
-const GLIDE_MS = 110;
+const GLIDE = {
+  transitionProperty: 'transform',
+  transitionDuration: 110,
+} as const;
+
+interface Props {
+  readonly pattern: string;
+  /** Without the glide, whose frames make a browser deliver touches later. */
+  readonly instant?: boolean;
+}
 
 /** The glow that travels down the tree to the node reached. */
-function Halo({ x, y, radius }: Point & { radius: number }): ReactElement {
-  const glide = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(x - radius, { duration: GLIDE_MS }) },
-      { translateY: withTiming(y - radius, { duration: GLIDE_MS }) },
-    ],
-  }));
-  const disc = { width: 2 * radius, height: 2 * radius, borderRadius: radius };
-  return <Animated.View style={[styles.halo, disc, glide]} />;
+function Halo({
+  x,
+  y,
+  radius,
+  pattern,
+  instant,
+}: Point & Props & { radius: number }): ReactElement {
+  const disc = {
+    width: 2 * radius,
+    height: 2 * radius,
+    borderRadius: radius,
+    opacity: pattern === '' ? 0 : 1,
+    transform: [{ translateX: x - radius }, { translateY: y - radius }],
+  };
+  return instant ? (
+    <View style={[styles.halo, disc]} />
+  ) : (
+    <Animated.View style={[styles.halo, disc, GLIDE]} />
+  );
 }
 
 /** The whole code, with the path of `pattern` lit. It fills its parent. */
-export const CodeTree = memo(function CodeTree({
-  pattern,
-}: {
-  readonly pattern: string;
-}): ReactElement {
+export const CodeTree = memo(function CodeTree(props: Props): ReactElement {
+  const { pattern } = props;
   const { t } = useTranslation();
   const [layout, setLayout] = useState<TreeLayout | null>(null);
   const { nodes, hidesDigits, deadEnd } = useMemo(
@@ -61,18 +74,19 @@ export const CodeTree = memo(function CodeTree({
           nodes={hidesDigits ? LETTER_NODES : TREE_NODES}
         />
       )}
-      {layout && pattern !== '' && (
-        <>
-          <Halo
-            {...layout.pointOf(nodes[nodes.length - 1])}
-            radius={layout.radius}
-          />
-          <TreeLayer
-            layout={layout}
-            nodes={nodes}
-            path={deadEnd ? 'deadEnd' : 'open'}
-          />
-        </>
+      {layout && (
+        <Halo
+          {...layout.pointOf(nodes[nodes.length - 1])}
+          radius={layout.radius}
+          {...props}
+        />
+      )}
+      {layout && (
+        <TreeLayer
+          layout={layout}
+          nodes={pattern === '' ? [] : nodes}
+          path={deadEnd ? 'deadEnd' : 'open'}
+        />
       )}
     </View>
   );

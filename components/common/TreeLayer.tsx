@@ -20,7 +20,12 @@ interface NodeProps {
 }
 
 /** A disc, drawn out for a prosign. A dead end is square, unlike a question mark. */
-function NodeShape({ layout, node, tint, end }: NodeProps): ReactElement {
+const NodeShape = memo(function NodeShape({
+  layout,
+  node,
+  tint,
+  end,
+}: NodeProps): ReactElement {
   const text =
     end === 'deadEnd' ? UNKNOWN_MARK : (node.token?.replace(/[<>]/g, '') ?? '');
   const fontSize = Math.max(12, layout.radius * 1.25);
@@ -53,7 +58,7 @@ function NodeShape({ layout, node, tint, end }: NodeProps): ReactElement {
       </Text>
     </G>
   );
-}
+});
 
 interface Props {
   readonly layout: TreeLayout;
