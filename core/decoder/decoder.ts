@@ -1,21 +1,20 @@
-import { textOf } from '@/core/morse/signs';
 import { wpmAt } from '@/core/morse/timing';
 
-import type { Band, Source, Tuning } from './band';
-import { FLOOR_FRAMES } from './floor';
-import { follow, hearStranger, type Following, type Scene } from './follower';
-import { amplitudeOf } from './math';
-import { createMeter } from './meter';
-import { cleared, closed, EMPTY_NOTEBOOK, lastMarkOf } from './notebook';
-import { FRAME_MS, SILENCE_DB, type Reading } from './reading';
-import { SENSITIVITY, thresholdDbAt } from './sensitivity';
-import { createLevelInput, createSampleInput } from './sources';
-import { HISTORY_FRAMES } from './spectrogram';
+import { adviceOn } from './advice';
+import { createChannel, type Channel } from './channel';
+import { chooseLetters, type Chosen } from './choice';
+import { createSpectrogram, HOP_MS, type Spectrogram } from './dsp/spectrogram';
+import { createMeter, type Meter } from './meter';
+import { SILENCE_DB, type Reading } from './reading';
+import { demandsAt, SENSITIVITY, stepOf } from './sensitivity';
+import { dotMsOf, GAP, WORD_GAP } from './timing/fist';
+import { createSelection } from './track/selection';
+import { BLANK_COPY, reusing, withLetters } from './transcript';
 
 export type { Reading } from './reading';
 
 interface DecoderOptions {
-  /** In hertz, from 8000 to 48000. */
+  /** In hertz, from 4000 to 384000. Any other throws a RangeError. */
   readonly sampleRate: number;
   readonly sensitivity?: number;
 }
@@ -23,9 +22,7 @@ interface DecoderOptions {
 export interface Decoder {
   /** Takes mono samples from -1 to 1, in chunks of any size. */
   push(samples: Float32Array): void;
-  /** Takes stored levels, one for every 20 ms, in place of samples. */
-  pushLevels(levelsDb: ArrayLike<number>): void;
-  /** Applies to the sound that follows. */
+  /** A higher setting also prints the Morse that the lower one held back. */
   setSensitivity(sensitivity: number): void;
   /** Closes the last letter. More sound may follow, as a new word. */
   stop(): void;
@@ -34,169 +31,130 @@ export interface Decoder {
   read(): Reading;
 }
 
-/** The last seconds are read again this often: every 200 ms. */
-const FRAMES_PER_TURN = 10;
+/** Letters that ended longer ago than this are settled, and never change. */
+const REVISABLE_MS = 6500;
 const IDLE_MS = 10_000;
 const TOO_FAST_WPM = 27;
-/** For this long after its last mark, a sender holds the meter. */
-const ACTIVE_MS = 3000;
-/** The meter's pitch while there is no tone at all. */
-const RESTING_HZ = 600;
-const TURNS_PER_FAINT_CHECK = 7;
-/** A signal is faint when a lower line finds this many times as many marks. */
-const FAINT_FACTOR = 1.25;
+/** This much silence takes the last sound through every stage. */
+const FLUSH_SECONDS = 0.3;
 
-/** Which pitch, by rank, is tried how. Each turn takes the next one. */
-const AUDITIONS: readonly (readonly [number, Tuning['mode']])[] = [
-  [0, 'narrow'],
-  [1, 'narrow'],
-  [0, 'wide'],
-  [2, 'narrow'],
-  [0, 'narrow'],
-  [1, 'narrow'],
-  [0, 'clicks'],
-  [3, 'narrow'],
-];
+/** All that lasts from one start to the next. Its times count from that start. */
+interface Run {
+  readonly spectra: Spectrogram;
+  readonly meter: Meter;
+  readonly select: () => Channel[];
+  channels: readonly Channel[];
+  /** The printed letters that are not settled yet. None began before `fromMs`. */
+  revisable: readonly Chosen[];
+  fromMs: number;
+  /** Those that the meter draws, settled or not. */
+  traced: readonly Chosen[];
+  latest?: Chosen;
+  stopped: boolean;
+}
+
+function samePrint(a: Chosen, b: Chosen): boolean {
+  return a.letter === b.letter && a.gapAfter === b.gapAfter;
+}
 
 export function createDecoder({
   sampleRate,
   sensitivity = SENSITIVITY.default,
 }: DecoderOptions): Decoder {
-  const samplesIn = createSampleInput(sampleRate);
-  const levelsIn = createLevelInput();
-  const meter = createMeter();
-  const lines = new Float32Array(HISTORY_FRAMES);
-  let source: Source = samplesIn;
-  let line = amplitudeOf(thresholdDbAt(sensitivity));
-  let following: Following = { hearing: null, notebook: EMPTY_NOTEBOOK };
-  let metered: Band | null = null;
-  let copied: Reading['lines'] = [];
-  let copiedText = '';
-  let frames = 0;
-  let auditions = 0;
-  let faintUntilMs = 0;
+  let step = stepOf(sensitivity);
+  let sender: { dotMs: number; pitchHz: number } | null = null;
+  let settled = BLANK_COPY;
+  let shown = BLANK_COPY;
+  let run = startRun();
   let reading: Reading | null = null;
 
-  const nowMs = (): number => frames * FRAME_MS;
-  const silentMs = (): number =>
-    nowMs() - (lastMarkOf(following.notebook)?.endMs ?? 0);
-  const active = (): boolean =>
-    following.hearing !== null && silentMs() < ACTIVE_MS;
+  const nowMs = (): number => run.spectra.hops * HOP_MS;
 
-  function sceneNow(ended: boolean): Scene {
-    const from = Math.max(0, frames - HISTORY_FRAMES);
-    const oldest = from % HISTORY_FRAMES;
-    const inOrder = new Float32Array(HISTORY_FRAMES);
-    inOrder.set(lines.subarray(oldest));
-    inOrder.set(lines.subarray(0, oldest), HISTORY_FRAMES - oldest);
-    return { source, from, to: frames, line: inOrder, ended };
+  function startRun(): Run {
+    const spectra = createSpectrogram(sampleRate);
+    return {
+      spectra,
+      meter: createMeter(spectra),
+      select: createSelection(spectra, (tracker, fromHop) =>
+        createChannel(spectra, tracker, fromHop, sender?.dotMs),
+      ),
+      channels: [],
+      revisable: [],
+      traced: [],
+      fromMs: -Infinity,
+      stopped: false,
+    };
   }
 
-  function nextRivals(pitches: readonly number[], count: number): Tuning[] {
-    return Array.from(
-      { length: count },
-      () => AUDITIONS[auditions++ % AUDITIONS.length],
-    )
-      .filter(([rank]) => rank < pitches.length)
-      .map(([rank, mode]) => ({ hz: pitches[rank], mode }));
+  function settle(beforeMs: number): void {
+    // The last letter waits for the end of its word, whose space it brings.
+    const old = run.revisable.filter(
+      ({ letter, gapAfter }, index, all) =>
+        letter.endMs < beforeMs &&
+        (gapAfter >= WORD_GAP || (gapAfter > GAP && index < all.length - 1)),
+    );
+    if (old.length === 0) return;
+    settled = withLetters(settled, old, demandsAt(step).line);
+    run.fromMs = settled.endMs;
+    run.revisable = run.revisable.slice(old.length);
   }
 
-  /** Reads the likeliest pitch as the highest sensitivity would. */
-  function checkFaint(scene: Scene, tuning: Tuning): void {
-    const { hearing, notebook } = following;
-    const lowest = amplitudeOf(thresholdDbAt(SENSITIVITY.max));
-    const marks = hearing?.marks ?? [];
+  function revise(): void {
+    const chosen = chooseLetters(run.channels, step, run.fromMs);
+    const old = run.revisable;
+    run.revisable = run.traced = chosen;
+    reading = null;
     if (
-      marks.length > 0 &&
-      marks.every(({ snrDb }) => amplitudeOf(snrDb) > line)
+      chosen.length === old.length &&
+      chosen.every((one, i) => samePrint(one, old[i]))
     )
       return;
-    const lowered = {
-      ...scene,
-      line: new Float32Array(HISTORY_FRAMES).fill(lowest),
+    shown = reusing(shown, withLetters(settled, chosen, demandsAt(step).line));
+    const latest = chosen.at(-1);
+    if (!latest || latest.letter === run.latest?.letter) return;
+    run.latest = latest;
+    sender = {
+      dotMs: dotMsOf(latest.letter.fist),
+      pitchHz: latest.channel.tracker.hz,
     };
-    const found = hearStranger(
-      lowered,
-      tuning,
-      notebook,
-      notebook.fromMs,
-    ).marks;
-    const missed =
-      line > lowest && found.length > FAINT_FACTOR * notebook.recent.length;
-    faintUntilMs = missed ? found[found.length - 1].endMs + ACTIVE_MS : 0;
   }
 
-  function takeTurn(): void {
-    const scene = sceneNow(false);
-    const pitches = source.pitches();
-    following = follow(scene, following, nextRivals(pitches, 1));
-    const { hearing } = following;
-    const likeliest: Tuning = {
-      hz: pitches[0] ?? hearing?.band.tuning.hz ?? RESTING_HZ,
-      mode: 'narrow',
-    };
-    if (hearing && active()) {
-      metered = hearing.band;
-      meter.redraw(metered, scene.line);
-    } else {
-      metered = source.band(
-        likeliest,
-        { from: Math.max(0, frames - FLOOR_FRAMES), to: frames },
-        1,
-      );
-    }
-    if (
-      pitches.length > 0 &&
-      frames % (FRAMES_PER_TURN * TURNS_PER_FAINT_CHECK) === 0
-    ) {
-      checkFaint(scene, likeliest);
-    }
-  }
-
-  function onFrame(): void {
-    lines[frames % HISTORY_FRAMES] = line;
-    metered ??= source.band(
-      { hz: RESTING_HZ, mode: 'narrow' },
-      { from: frames, to: frames + 1 },
-      1,
+  function onBlock(): void {
+    const channels = run.select();
+    channels.forEach((channel) => channel.advance(false));
+    run.channels.forEach(
+      (channel) => channels.includes(channel) || channel.advance(true),
     );
-    meter.add(
-      source.levelAt(metered, frames),
-      line * metered.floor[metered.floor.length - 1],
+    // A closed channel stays until its letters are settled.
+    run.channels = [
+      ...new Set([...channels, ...run.revisable.map(({ channel }) => channel)]),
+    ];
+    revise();
+    settle(nowMs() - REVISABLE_MS);
+    run.meter.update(
+      run.revisable.at(-1)?.channel ?? channels.at(0),
+      demandsAt(step).line,
     );
-    reading = null;
-    if (++frames % FRAMES_PER_TURN === 0) takeTurn();
   }
 
   function snapshot(): Reading {
-    const { hearing, notebook } = following;
-    const { shown, fist, known, recent } = notebook;
+    const { spectra, channels, meter, traced, latest } = run;
     const trace = meter.trace(
-      [...known, ...recent],
-      hearing && active() ? hearing.quietUntilMs : Infinity,
+      traced.flatMap(({ letter }) => letter.marks),
+      traced.at(-1)?.channel.soundingFromMs ?? Infinity,
     );
-    const wpm = fist && wpmAt(fist.dotMs);
-    const idle = silentMs() >= IDLE_MS;
-    const { signs } = shown.transcript;
-    if (textOf(signs) !== copiedText) {
-      copiedText = textOf(signs);
-      copied = signs.length
-        ? [signs.map((sign) => ({ sign, unsure: sign === null }))]
-        : [];
-    }
-    const faint = nowMs() < faintUntilMs;
+    const wpm = sender && wpmAt(sender.dotMs);
+    const idle = nowMs() - (latest?.letter.endMs ?? 0) >= IDLE_MS;
     return {
-      lines: copied,
-      advice: faint ? 'raise' : null,
-      advisedSensitivity: faint ? SENSITIVITY.max : null,
-      signs: shown.transcript.signs,
-      text: textOf(shown.transcript.signs),
+      lines: shown.lines,
+      text: shown.text,
       symbols: shown.symbols,
       wpm,
-      pitchHz: hearing?.band.tuning.hz || null,
-      tooFast: !idle && wpm !== null && wpm >= TOO_FAST_WPM,
+      pitchHz: sender && sender.pitchHz,
+      tooFast:
+        !idle && latest !== undefined && wpm !== null && wpm >= TOO_FAST_WPM,
       idle,
-      faint,
+      ...adviceOn(spectra, channels, step),
       levelDb: trace.at(-1)?.levelDb ?? SILENCE_DB,
       thresholdDb: trace.at(-1)?.thresholdDb ?? SILENCE_DB,
       trace,
@@ -205,28 +163,33 @@ export function createDecoder({
 
   return {
     push(samples) {
-      source = samplesIn;
-      samplesIn.push(samples, frames, onFrame);
-    },
-    pushLevels(levelsDb) {
-      source = levelsIn;
-      levelsIn.push(levelsDb, frames, onFrame);
+      if (run.stopped) {
+        settled = { ...settled, endMs: settled.endMs - nowMs() };
+        run = startRun();
+      }
+      run.spectra.push(samples, onBlock);
     },
     setSensitivity(next) {
-      line = amplitudeOf(thresholdDbAt(next));
+      if (stepOf(next) < step) settle(Infinity);
+      step = stepOf(next);
+      revise();
+      if (run.stopped) settle(Infinity);
     },
     stop() {
-      if (frames === 0) return;
-      const rivals = nextRivals(source.pitches(), AUDITIONS.length);
-      const { hearing, notebook } = follow(sceneNow(true), following, rivals);
-      following = { hearing, notebook: closed(notebook, nowMs()) };
-      reading = null;
+      if (run.stopped) return;
+      run.stopped = true;
+      run.spectra.push(
+        new Float32Array(Math.ceil(FLUSH_SECONDS * sampleRate)),
+        () => run.channels.forEach((channel) => channel.advance(false)),
+      );
+      run.channels.forEach((channel) => channel.advance(true));
+      revise();
+      settle(Infinity);
     },
     clear() {
-      following = {
-        ...following,
-        notebook: cleared(following.notebook, nowMs()),
-      };
+      settled = shown = BLANK_COPY;
+      run.revisable = [];
+      run.fromMs = nowMs();
       reading = null;
     },
     read: () => (reading ??= snapshot()),

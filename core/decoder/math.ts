@@ -23,8 +23,6 @@ export function amplitudeOf(db: number): number {
   return 10 ** (db / 20);
 }
 
-/** 0 at `from`, 1 at `to`, straight between them and level beyond. */
-export function ramp(value: number, from: number, to: number): number {
-  const share = (value - from) / (to - from);
-  return share > 1 ? 1 : share > 0 ? share : 0;
+export function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
 }

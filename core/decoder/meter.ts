@@ -1,74 +1,72 @@
-import type { Band } from './band';
-import type { Mark } from './marks';
-import { dbOf } from './math';
+import type { Channel } from './channel';
+import { NOISE_OVER_FLOOR } from './dsp/floor';
+import {
+  BIN_HZ,
+  HOPS_PER_FRAME,
+  RING_MASK,
+  type Spectrogram,
+} from './dsp/spectrogram';
 import { FRAME_MS, SILENCE_DB, TRACE_FRAMES, type TraceFrame } from './reading';
+import type { Mark } from './timing/paths';
 
-/** The latest levels and lines as amplitudes, ready to be drawn. */
-interface Meter {
-  add(level: number, line: number): void;
-  /** Shows the past as it was read, in place of how it first looked. */
-  redraw(band: Band, line: Float32Array): void;
+/** The meter's bin while there is no tone at all. */
+const RESTING_BIN = Math.round(600 / BIN_HZ);
+
+export interface Meter {
+  /** Adds the new frames. Another channel than the last also redraws the past. */
+  update(channel: Channel | undefined, line: number): void;
   /** `soundingFromMs` is when a tone that is not yet a mark began. */
   trace(marks: readonly Mark[], soundingFromMs: number): TraceFrame[];
 }
 
-function shownDb(amplitude: number): number {
-  return Math.max(SILENCE_DB, dbOf(amplitude));
+function shownDb(power: number): number {
+  return Math.max(SILENCE_DB, 10 * Math.log10(power));
 }
 
-export function createMeter(): Meter {
-  const levels = new Float32Array(TRACE_FRAMES);
-  const lines = new Float32Array(TRACE_FRAMES);
-  /** Frames are built when first read, and kept until they change. */
-  const built = new Array<TraceFrame | undefined>(TRACE_FRAMES).fill(undefined);
+export function createMeter(spectra: Spectrogram): Meter {
+  const ring: TraceFrame[] = [];
   let frames = 0;
-  let lagFrames = 0;
-
-  function put(frame: number, level: number, line: number): void {
-    const at = frame % TRACE_FRAMES;
-    levels[at] = level;
-    lines[at] = line;
-    built[at] = undefined;
-  }
+  let metered: Channel | undefined;
 
   return {
-    add: (level, line) => put(frames++, level, line),
-    redraw({ from, level, floor, smoothing }, line) {
-      lagFrames = (smoothing - 1) / 2;
-      for (
-        let i = Math.max(0, level.length - TRACE_FRAMES);
-        i < level.length;
-        i++
-      ) {
-        put(from + i, level[i], floor[i] * line[i]);
+    update(channel, line) {
+      const end = spectra.hops / HOPS_PER_FRAME;
+      if (channel && channel !== metered) {
+        frames = Math.max(end - TRACE_FRAMES, channel.fromHop / HOPS_PER_FRAME);
+      }
+      metered = channel;
+      for (; frames < end; frames++) {
+        const at = (frames * HOPS_PER_FRAME + 1) & RING_MASK;
+        const power =
+          channel?.levels.metered[at] ?? spectra.ring[at].power[RESTING_BIN];
+        const floor =
+          channel?.levels.floor[at] ??
+          spectra.noise[RESTING_BIN] / NOISE_OVER_FLOOR;
+        ring[frames % TRACE_FRAMES] = {
+          levelDb: shownDb(power),
+          thresholdDb: shownDb(floor * line),
+          mark: false,
+        };
       }
     },
     trace(marks, soundingFromMs) {
       const trace: TraceFrame[] = [];
       let next = 0;
       for (
-        let frame = Math.max(0, frames - TRACE_FRAMES);
-        frame < frames;
-        frame++
+        let index = Math.max(0, frames - TRACE_FRAMES);
+        index < frames;
+        index++
       ) {
-        const at = frame % TRACE_FRAMES;
-        const ms = (frame - lagFrames) * FRAME_MS;
-        while (next < marks.length && marks[next].endMs < ms) next++;
+        const at = index % TRACE_FRAMES;
+        const { levelDb, thresholdDb, mark: was } = ring[at];
+        const ms = index * FRAME_MS;
+        while (next < marks.length && marks[next].end.ms < ms) next++;
         const mark =
           next < marks.length
-            ? marks[next].startMs <= ms
-            : soundingFromMs <= ms && levels[at] > lines[at];
-        const old = built[at];
-        trace.push(
-          (built[at] =
-            old?.mark === mark
-              ? old
-              : {
-                  levelDb: shownDb(levels[at]),
-                  thresholdDb: shownDb(lines[at]),
-                  mark,
-                }),
-        );
+            ? marks[next].start.ms <= ms
+            : soundingFromMs <= ms && levelDb > thresholdDb;
+        if (mark !== was) ring[at] = { levelDb, thresholdDb, mark };
+        trace.push(ring[at]);
       }
       return trace;
     },

@@ -38,7 +38,7 @@ export type Advice = 'raise' | 'lower' | 'notMorse';
 export interface Reading {
   /** Its last few seconds may still be revised. It may end in one space. */
   readonly text: string;
-  readonly signs: readonly Sign[];
+  /** The same text. A line is the same array for as long as it is unchanged. */
   readonly lines: readonly Line[];
   readonly advice: Advice | null;
   /** The setting to move to, while the advice is `raise` or `lower`. */
@@ -47,13 +47,11 @@ export interface Reading {
   readonly symbols: readonly CodeElement[];
   /** The speed of the characters, or null until Morse was heard. */
   readonly wpm: number | null;
-  /** Null until Morse was heard, and for replayed levels. */
+  /** Null until Morse was heard. */
   readonly pitchHz: number | null;
   readonly tooFast: boolean;
   /** No Morse for 10 s of sound. */
   readonly idle: boolean;
-  /** A keyed tone stays just under the line: more sensitivity would help. */
-  readonly faint: boolean;
   /** The level round the pitch, from SILENCE_DB to about 0. */
   readonly levelDb: number;
   /** The line, on the scale of `levelDb`: noise floor plus threshold. */

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { decode } from '@/bench/decoder/stream';
+import { decode } from '@/scripts/decodeSound';
 import { renderPcm } from '@/core/tone/synthesis';
 
 import { codeOf, glyphOfEachMark } from './glyphs';
