@@ -19,7 +19,30 @@ function pickControl([selector, pick]) {
 const CONTROLS =
   '[role=button],[role=switch],[role=radio],[role=slider],textarea';
 const BACKS =
-  '[aria-label=Back],[aria-label="Exit lesson"],[role=dialog] [role=button]';
+  '[aria-label=Back],[aria-label^=Exit],[role=dialog] [role=button]';
+
+/** Chance alone would spend most of its steps inside one exercise. */
+const STARTS = [
+  ['learn', 'Start lesson'],
+  ['key'],
+  ['key', 'Playback'],
+  ['receive'],
+  ['chart'],
+  ['settings'],
+  ['learn'],
+];
+const STEPS_A_START = 70;
+
+async function backToLearn(page) {
+  await expect(async () => {
+    for (const name of [/^Leave/, 'Cancel', 'Back', /^Exit/, 'Continue']) {
+      if (await button(page, name).isVisible())
+        await button(page, name).dispatchEvent('click', {}, { timeout: 1000 });
+    }
+    await page.getByTestId('tab-learn').tap({ timeout: 1000 });
+    await expect(button(page, 'Start lesson')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+}
 
 test('2,000 random taps, holds, tab changes, backs and backgroundings break nothing', async ({
   page,
@@ -68,11 +91,17 @@ test('2,000 random taps, holds, tab changes, backs and backgroundings break noth
   ];
   const seen = new Set();
   for (let step = 0; step < 2000; step++) {
-    await actions[Math.floor(random() * actions.length)]();
+    if (step % STEPS_A_START === 0) {
+      const [tab, name] = STARTS[(step / STEPS_A_START) % STARTS.length];
+      await backToLearn(page);
+      await page.getByTestId(`tab-${tab}`).dispatchEvent('click');
+      if (name) await button(page, name).dispatchEvent('click');
+    }
     if (step % 5 === 0)
       (await page.getByRole('heading').allTextContents()).forEach((title) =>
         seen.add(title),
       );
+    await actions[Math.floor(random() * actions.length)]();
   }
 
   expect([...seen]).toEqual(
@@ -87,13 +116,7 @@ test('2,000 random taps, holds, tab changes, backs and backgroundings break noth
   );
   expect(seen).not.toContain('Something went wrong');
   // What may rightly still sound or listen is ended by going back to Learn.
-  await expect(async () => {
-    for (const name of ['Leave', 'Cancel', 'Back', 'Exit lesson', 'Continue']) {
-      if (await button(page, name).isVisible())
-        await button(page, name).tap({ timeout: 1000 });
-    }
-    await page.getByTestId('tab-learn').tap({ timeout: 1000 });
-  }).toPass();
+  await backToLearn(page);
   await expect.poll(() => openCaptures(page)).toEqual([]);
   await page.waitForFunction(
     "ear.media.every((media) => media.paused) && ear.engines.every(({ state }) => state === 'suspended')",
