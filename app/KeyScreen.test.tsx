@@ -18,7 +18,7 @@ import {
   wait,
 } from '@/test/phone';
 import { textIn } from '@/test/textIn';
-import { putFinger } from '@/test/touchScreen';
+import { loseFingers, putFinger } from '@/test/touchScreen';
 
 const keyedText = () => textIn('keyed-text');
 const toneLengths = () =>
@@ -76,6 +76,13 @@ it('vibrates as the platform can, and only while the setting is on', async () =>
 
 it.each([
   ['a cancelled touch', () => touch('Terminate')],
+  [
+    'a release that never came',
+    () => {
+      loseFingers();
+      putFinger('keyed-text');
+    },
+  ],
   ['a tab change', () => openTab('settings')],
   ['the background', () => setAppState('background')],
   ['a call', () => act(async () => tones.interrupt())],

@@ -1,7 +1,7 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -16,23 +16,22 @@ import { TextActions } from '@/components/common/TextActions';
 import { useCompact } from '@/components/common/useCompact';
 import { KeyDeck } from '@/components/key/KeyDeck';
 import { PaddleOptions } from '@/components/key/PaddleOptions';
-import { LETTERS_SHOWN, RhythmStrip } from '@/components/key/RhythmStrip';
+import { RhythmStrip } from '@/components/key/RhythmStrip';
 import { matchedWpm } from '@/core/keying/hand/speed';
+import { signsOfLetters } from '@/core/keying/letters';
 import { keyWpmOf } from '@/core/keying/limits';
 import { tierAfter } from '@/core/keying/tiers';
 import {
   closeLetter,
   useFreeKeying,
-  useLastLetters,
   useLitPattern,
-  useShownSigns,
-  useWholeText,
+  useShownLetters,
 } from '@/hooks/useFreeKeying';
 import { useHandAdvice } from '@/hooks/useHandAdvice';
 import { useOutputs } from '@/hooks/useOutputs';
 import { useTextActions } from '@/hooks/useTextActions';
 import { unmatchHand } from '@/store/hand';
-import { clearKeyer, sendToKeyer, useKeyer } from '@/store/keyer';
+import { clearKeyer, keyedText, sendToKeyer, useKeyer } from '@/store/keyer';
 import { changeSettings, useSaved } from '@/store/saved';
 import { space } from '@/theme';
 
@@ -86,24 +85,14 @@ function Header(): ReactElement {
 }
 
 function ShownText(): ReactElement {
+  const letters = useShownLetters();
+  const signs = useMemo(() => signsOfLetters(letters), [letters]);
   const { t } = useTranslation('key');
   return (
     <DecodedText
       testID="keyed-text"
-      signs={useShownSigns()}
+      signs={signs}
       placeholder={t('placeholder')}
-    />
-  );
-}
-
-function Actions(): ReactElement {
-  const text = useWholeText();
-  return (
-    <TextActions
-      text={text}
-      canClear={text !== ''}
-      onClear={clearKeyer}
-      {...useTextActions('keyed')}
     />
   );
 }
@@ -125,17 +114,22 @@ function KeyedText(): ReactElement {
           onPress={() => sendToKeyer({ type: 'backspace' })}
         />
       </Card>
-      <Actions />
+      <TextActions
+        text={keyedText}
+        canClear={begun}
+        onClear={clearKeyer}
+        {...useTextActions('keyed')}
+      />
     </>
   );
 }
 
 function LiveTree(): ReactElement {
-  return <CodeTree pattern={useLitPattern()} />;
+  return <CodeTree pattern={useLitPattern()} instant={Platform.OS === 'web'} />;
 }
 
 function LiveStrip(): ReactElement {
-  return <RhythmStrip letters={useLastLetters(LETTERS_SHOWN)} />;
+  return <RhythmStrip letters={useShownLetters()} />;
 }
 
 function ClosingButtons(): ReactElement {

@@ -1,18 +1,15 @@
-import { useDeferredValue, useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { KeyControls } from '@/core/keying/controls';
 import {
-  allLetters,
-  lastLetters,
   litPattern,
   openPattern,
   shownLetters,
   silenceWaitMs,
   type Keyer,
 } from '@/core/keying/keyer';
-import { signsOfLetters, type KeyedLetter } from '@/core/keying/letters';
-import { textOf, type Sign } from '@/core/morse/signs';
+import { sameLetters, type KeyedLetter } from '@/core/keying/letters';
+import { textOf } from '@/core/morse/signs';
 import { tokenOf } from '@/core/morse/table';
 import { announce } from '@/services/screenReader';
 import { sendToKeyer, useKeyer } from '@/store/keyer';
@@ -48,33 +45,27 @@ export function closeLetter(type: 'endLetter' | 'space'): void {
  * One value from the keyer, so that a press draws only what it changed, and in
  * a render that gives way to the next press.
  */
-function useDrawn<Value>(select: (keyer: Keyer) => Value): Value {
-  return useDeferredValue(useKeyer(select));
+function useDrawn<Value>(
+  select: (keyer: Keyer) => Value,
+  same: (a: Value, b: Value) => boolean,
+): Value {
+  const [value, setValue] = useState(() => select(useKeyer.getState()));
+  useEffect(() => {
+    let drawn = select(useKeyer.getState());
+    return useKeyer.subscribe((keyer) => {
+      const next = select(keyer);
+      if (same(drawn, next)) return;
+      drawn = next;
+      startTransition(() => setValue(next));
+    });
+  }, [select, same]);
+  return value;
 }
 
 export function useLitPattern(): string {
-  return useDrawn(litPattern);
+  return useDrawn(litPattern, Object.is);
 }
 
-export function useShownSigns(): readonly Sign[] {
-  return useDrawn(useShallow((keyer) => signsOfLetters(shownLetters(keyer))));
-}
-
-/** What Copy and Save take: the open letter too. */
-export function useWholeText(): string {
-  return useKeyer((keyer) => textOf(signsOfLetters(allLetters(keyer))));
-}
-
-export function useLastLetters(count: number): readonly KeyedLetter[] {
-  const { closed, presses, limits } = useDrawn(
-    useShallow(({ closed, open, limits }) => ({
-      closed,
-      presses: open.presses,
-      limits,
-    })),
-  );
-  return useMemo(
-    () => lastLetters({ closed, open: { presses }, limits }, count),
-    [closed, presses, limits, count],
-  );
+export function useShownLetters(): readonly KeyedLetter[] {
+  return useDrawn(shownLetters, sameLetters);
 }

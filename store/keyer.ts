@@ -7,7 +7,9 @@ import {
   type Keyer,
   type KeyerEvent,
 } from '@/core/keying/keyer';
+import { signsOfLetters } from '@/core/keying/letters';
 import { keyLimitsOf } from '@/core/keying/limits';
+import { textOf } from '@/core/morse/signs';
 
 import { hideNotice, offerUndo } from './notice';
 import { useSaved } from './saved';
@@ -32,6 +34,11 @@ useKeyer.subscribe(({ closed, open }) => {
     hideNotice('notices.cleared');
   }
 });
+
+/** What Copy and Save take: the open letter too. */
+export function keyedText(): string {
+  return textOf(signsOfLetters(allLetters(useKeyer.getState())));
+}
 
 export function clearKeyer(): void {
   const letters = allLetters(useKeyer.getState());

@@ -1,11 +1,13 @@
+import type { Reading } from '@/core/keying/hand/advice';
 import { handToSave, newHandWatch, watchHand } from '@/core/keying/hand/watch';
 import { allLetters, newKeyer, stepKeyer } from '@/core/keying/keyer';
 import { signsOfLetters } from '@/core/keying/letters';
-import { keyLimitsOf } from '@/core/keying/limits';
+import { keyLimitsOf, type Hand, type Keying } from '@/core/keying/limits';
+import type { Tier } from '@/core/keying/tiers';
 import { signsOf, textOf } from '@/core/morse/signs';
 import { patternOf } from '@/core/morse/table';
 
-export const idealHand = (dotMs) => ({
+export const idealHand = (dotMs: number): Hand => ({
   dotMs,
   dashMs: 3 * dotMs,
   markGapMs: dotMs,
@@ -14,8 +16,9 @@ export const idealHand = (dotMs) => ({
 });
 
 /** 4 to 25 WPM, with dashes of 2.5 to 6 dots and gaps of its own. */
-export function randomHand(random) {
-  const between = (least, most) => least + (most - least) * random();
+export function randomHand(random: () => number): Hand {
+  const between = (least: number, most: number) =>
+    least + (most - least) * random();
   const dotMs = 1200 / between(4, 25);
   const markGapMs = dotMs * between(0.7, 1.8);
   const letterGapMs = markGapMs * between(2.2, 4.5);
@@ -29,11 +32,15 @@ export function randomHand(random) {
 }
 
 /** Holds and rests in turn, ending on a word gap. `vary` changes each length. */
-export function timesOf(text, hand, vary = (ms) => ms) {
+export function timesOf(
+  text: string,
+  hand: Hand,
+  vary: (ms: number, kind: keyof Hand) => number = (ms) => ms,
+) {
   const kinds = signsOf(text).flatMap((sign, index, signs) => {
     if (sign === ' ') return [];
     const after = (signs[index + 1] ?? ' ') === ' ' ? 'word' : 'letter';
-    return [...patternOf(sign)].flatMap((mark, at, marks) => [
+    return [...patternOf(sign)].flatMap((mark, at, marks): (keyof Hand)[] => [
       mark === '.' ? 'dotMs' : 'dashMs',
       at + 1 < marks.length ? 'markGapMs' : `${after}GapMs`,
     ]);
@@ -41,16 +48,16 @@ export function timesOf(text, hand, vary = (ms) => ms) {
   return kinds.map((kind) => vary(hand[kind], kind));
 }
 
-export const jitter = (random, share) => (ms) =>
+export const jitter = (random: () => number, share: number) => (ms: number) =>
   ms * (1 + share * (2 * random() - 1));
 
 /** The Key tab's rules with no screen: a keyer, and a watch on the hand. */
-export function keyTab(tier = 'standard', reading = 'text') {
-  let keying = { tier, hand: null };
+export function keyTab(tier: Tier = 'standard', reading: Reading = 'text') {
+  let keying: Keying = { tier, hand: null };
   let keyer = newKeyer(keyLimitsOf(keying));
   let watch = newHandWatch(reading);
   let atMs = 0;
-  const adopt = (hand, from) => {
+  const adopt = (hand: Hand, from: 'open' | 'text') => {
     keying = { tier, hand };
     const limits = keyLimitsOf(keying);
     keyer = stepKeyer(keyer, { type: 'limits', limits, from });
@@ -62,10 +69,9 @@ export function keyTab(tier = 'standard', reading = 'text') {
     limits: () => keyer.limits,
     text: () => textOf(signsOfLetters(allLetters(keyer))),
     clear: () => void (keyer = stepKeyer(keyer, { type: 'clear' })),
-    pause: (ms) => void (atMs += ms),
-    key(timesMs) {
+    key(timesMs: number[]) {
       timesMs.forEach((ms, index) => {
-        const event = { type: index % 2 ? 'up' : 'down', atMs };
+        const event = { type: index % 2 ? 'up' : 'down', atMs } as const;
         atMs += ms;
         keyer = stepKeyer(keyer, event);
         watch = watchHand(watch, event, keying);

@@ -13,8 +13,7 @@ let fingers = [];
 let responder = null;
 
 beforeEach(() => {
-  fingers = [];
-  responder = null;
+  loseFingers();
   View.prototype.measure = function (report) {
     const { x, y, width, height } = BOXES[this.props.testID] ?? ELSEWHERE;
     report(0, 0, width, height, x, y);
@@ -38,6 +37,11 @@ function dispatch(phase, changed, timestamp) {
   };
   act(() => {
     if (phase === 'Start' && !responder) {
+      for (const { type, props } of pathFrom(view)) {
+        // The double-tap guard measures views, and has tests of its own.
+        if (type === 'View' && props.onTouchCancel)
+          props.onStartShouldSetResponderCapture?.(event);
+      }
       responder = pathFrom(view).find(({ props }) =>
         props.onStartShouldSetResponder?.(event),
       );
@@ -65,7 +69,9 @@ export function putFinger(testID, timestamp = hardwareNow()) {
     ),
     pageX: x + width / 2,
     pageY: y + height / 2,
-    view: first?.view ?? screen.getByTestId(testID),
+    view:
+      first?.view ??
+      screen.getByTestId(testID, { includeHiddenElements: !(testID in BOXES) }),
   };
   fingers = [...fingers, finger];
   dispatch('Start', [finger], timestamp);
@@ -73,6 +79,12 @@ export function putFinger(testID, timestamp = hardwareNow()) {
     fingers = fingers.filter((other) => other !== finger);
     dispatch('End', [finger], liftedAt);
   };
+}
+
+/** All fingers lift, and the app is not told. */
+export function loseFingers() {
+  fingers = [];
+  responder = null;
 }
 
 /** The system takes the gesture away. */

@@ -6,8 +6,11 @@ import { Row } from './Row';
 import { useCompact } from './useCompact';
 
 interface Props {
-  /** Copy and Save get it without the space that a pause leaves at its end. */
-  readonly text: string;
+  /**
+   * Copy and Save get it without the space that a pause leaves at its end. A
+   * function is read at the tap, and must give text whenever `canClear` is set.
+   */
+  readonly text: string | (() => string);
   readonly canClear: boolean;
   readonly onClear: () => void;
   readonly onCopy: (text: string) => void;
@@ -18,11 +21,13 @@ interface Props {
 export function TextActions(props: Props): ReactElement {
   const { t } = useTranslation();
   const compact = useCompact();
-  const text = props.text.trim();
+  const { text } = props;
+  const read = (): string => (typeof text === 'string' ? text : text()).trim();
+  const empty = typeof text === 'string' ? read() === '' : !props.canClear;
   const actions = [
     ['clear', 'close', props.onClear, !props.canClear],
-    ['copy', 'copy-outline', () => props.onCopy(text), text === ''],
-    ['saveMessage', 'bookmark-outline', () => props.onSave(text), text === ''],
+    ['copy', 'copy-outline', () => props.onCopy(read()), empty],
+    ['saveMessage', 'bookmark-outline', () => props.onSave(read()), empty],
   ] as const;
   return (
     <Row>

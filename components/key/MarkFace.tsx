@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,11 +10,7 @@ import { colour } from '@/theme';
 import { keyStyles } from './keyStyles';
 
 /** A dot or a dash, drawn and named. */
-export const MarkFace = memo(function MarkFace({
-  mark,
-}: {
-  readonly mark: MorseMark;
-}): ReactElement {
+export function MarkFace({ mark }: { readonly mark: MorseMark }): ReactElement {
   const { t } = useTranslation('key');
   return (
     <View style={keyStyles.face}>
@@ -28,4 +24,4 @@ export const MarkFace = memo(function MarkFace({
       </Label>
     </View>
   );
-});
+}

@@ -1,9 +1,10 @@
-import { memo, useSyncExternalStore, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { paddleMark, type KeyControls } from '@/core/keying/controls';
 
+import { HeldLight } from './HeldLight';
 import { keyStyles } from './keyStyles';
 import { MarkFace } from './MarkFace';
 import { Contact } from './TouchSurface';
@@ -19,9 +20,6 @@ function Paddle({
   disabled,
 }: Props & { readonly side: 'left' | 'right' }): ReactElement {
   const { t } = useTranslation('key');
-  const held = useSyncExternalStore(contacts.watch, () =>
-    contacts.isHeld(side),
-  );
   const mark = paddleMark(side, paddlesSwapped);
   const name = mark === '.' ? 'dot' : 'dash';
   return (
@@ -33,12 +31,9 @@ function Paddle({
       role="button"
       aria-label={t(`paddles.${name}`)}
       aria-disabled={disabled}
-      style={[
-        keyStyles.plate,
-        held && keyStyles.held,
-        disabled && keyStyles.disabled,
-      ]}
+      style={[keyStyles.plate, disabled && keyStyles.disabled]}
     >
+      <HeldLight lever={side} contacts={contacts} style={keyStyles.held} />
       <MarkFace mark={mark} />
     </Contact>
   );

@@ -13,7 +13,7 @@ import { patternSpans } from '@/core/morse/timing';
 import { colour, space } from '@/theme';
 
 const DOT = 6;
-export const LETTERS_SHOWN = 6;
+const LETTERS_SHOWN = 6;
 /** A run of presses that never closes is drawn from its end. */
 const PRESSES_SHOWN = 12;
 
@@ -21,7 +21,7 @@ const Letter = memo(function Letter({
   pattern,
   presses,
   limits: { dotMs },
-}: KeyedLetter): ReactElement {
+}: Omit<KeyedLetter, 'endsWord'>): ReactElement {
   const char = tokenOf(pattern);
   const tint = char === null ? colour.wrong : colour.earned;
   const bars = { dpPerMs: DOT / dotMs, thickness: DOT };
@@ -47,7 +47,8 @@ export const RhythmStrip = memo(function RhythmStrip({
   readonly letters: readonly KeyedLetter[];
 }): ReactElement {
   const { t } = useTranslation(['key', 'common']);
-  const wpm = measuredWpm(letters);
+  const shown = letters.slice(-LETTERS_SHOWN);
+  const wpm = measuredWpm(shown);
   return (
     <View style={styles.strip}>
       <Row>
@@ -63,8 +64,13 @@ export const RhythmStrip = memo(function RhythmStrip({
       </Row>
       <View style={styles.window}>
         <View style={styles.letters}>
-          {letters.map((letter, index) => (
-            <Letter key={letter.presses[0].startMs || index} {...letter} />
+          {shown.map(({ pattern, presses, limits }, index) => (
+            <Letter
+              key={letters.length - shown.length + index}
+              pattern={pattern}
+              presses={presses}
+              limits={limits}
+            />
           ))}
         </View>
       </View>

@@ -1,11 +1,4 @@
-import {
-  memo,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,37 +8,11 @@ import type { KeyControls } from '@/core/keying/controls';
 import { DOTS_PER } from '@/core/morse/timing';
 import { colour, radius } from '@/theme';
 
+import { HeldLight } from './HeldLight';
 import { keyStyles } from './keyStyles';
 import { Contact } from './TouchSurface';
 
 const DOT = 22;
-
-/** A dot that fills its dash-shaped slot at the moment it becomes one. */
-function HeldMark({
-  dashFromMs,
-}: Pick<KeyControls, 'dashFromMs'>): ReactElement {
-  const [dash, setDash] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setDash, dashFromMs, true);
-    return () => clearTimeout(timer);
-  }, [dashFromMs]);
-  return (
-    <View
-      testID={dash ? 'held-dash' : 'held-dot'}
-      style={[styles.mark, !dash && { width: DOT }]}
-    />
-  );
-}
-
-const HowToKey = memo(function HowToKey(): ReactElement {
-  const { t } = useTranslation('key');
-  const compact = useCompact();
-  return (
-    <Label kind={compact ? 'rowTitle' : 'heading'} centred tight>
-      {t('howToKey')}
-    </Label>
-  );
-});
 
 interface Props {
   readonly controls: KeyControls;
@@ -60,30 +27,33 @@ export function StraightKey({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation('key');
-  const held = useSyncExternalStore(contacts.watch, () =>
-    contacts.isHeld('key'),
-  );
+  const compact = useCompact();
+  const lever = { lever: 'key', contacts } as const;
   return (
     <Contact
-      lever="key"
-      contacts={contacts}
+      {...lever}
       testID="key"
       accessible
       role="button"
       aria-label={t('key')}
       aria-disabled={disabled}
-      style={[
-        keyStyles.plate,
-        held && keyStyles.held,
-        disabled && keyStyles.disabled,
-      ]}
+      style={[keyStyles.plate, disabled && keyStyles.disabled]}
     >
+      <HeldLight {...lever} style={keyStyles.held} />
       <View style={styles.top}>{children}</View>
       <View style={keyStyles.face}>
         <View style={styles.slot}>
-          {held && <HeldMark dashFromMs={dashFromMs} />}
+          <HeldLight {...lever} style={[styles.mark, { width: DOT }]} />
+          <HeldLight
+            {...lever}
+            testID="held-dash"
+            afterMs={dashFromMs}
+            style={styles.mark}
+          />
         </View>
-        <HowToKey />
+        <Label kind={compact ? 'rowTitle' : 'heading'} centred tight>
+          {t('howToKey')}
+        </Label>
       </View>
     </Contact>
   );
@@ -98,7 +68,8 @@ const styles = StyleSheet.create({
     backgroundColor: colour.outline,
   },
   mark: {
-    height: DOT,
+    position: 'absolute',
+    inset: 0,
     borderRadius: radius.pill,
     backgroundColor: colour.earned,
   },

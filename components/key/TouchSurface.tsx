@@ -27,14 +27,27 @@ const Listeners = createContext(new Set<Listener>());
  */
 export function TouchSurface({ children }: PropsWithChildren): ReactElement {
   const [listeners] = useState(() => new Set<Listener>());
-  const report = (phase: Phase) => (event: GestureResponderEvent) =>
-    listeners.forEach((listener) => listener(phase, event.nativeEvent));
+  const fingers = useRef(0);
+  const report = (
+    phase: Phase,
+    { nativeEvent }: GestureResponderEvent,
+  ): void => {
+    fingers.current = nativeEvent.touches.length;
+    for (const listener of listeners) listener(phase, nativeEvent);
+  };
   return (
     <View
       style={{ flex: 1 }}
-      onTouchStart={report('start')}
-      onTouchEnd={report('end')}
-      onTouchCancel={report('cancel')}
+      onTouchStart={(event) => report('start', event)}
+      onTouchEnd={(event) => report('end', event)}
+      onTouchCancel={(event) => report('cancel', event)}
+      onStartShouldSetResponderCapture={(event) => {
+        // No release comes from a finger whose target has been taken away.
+        const lost =
+          fingers.current > 0 && event.nativeEvent.touches.length === 1;
+        if (lost) report('cancel', event);
+        return false;
+      }}
     >
       <Listeners value={listeners}>{children}</Listeners>
     </View>

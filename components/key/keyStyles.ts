@@ -11,7 +11,14 @@ export const keyStyles = StyleSheet.create({
     borderColor: colour.accentOutline,
     backgroundColor: colour.control,
   },
-  held: { borderColor: colour.accent, backgroundColor: colour.controlHeld },
+  held: {
+    position: 'absolute',
+    inset: -size.outline,
+    borderRadius: radius.key,
+    borderWidth: size.outline,
+    borderColor: colour.accent,
+    backgroundColor: colour.controlHeld,
+  },
   disabled: { opacity: DISABLED_OPACITY },
   // A touch must not land on a child, which may be gone before the release.
   face: {

@@ -11,9 +11,8 @@ export interface Contacts {
   down(lever: Lever, holder: string | number, atMs: number): void;
   up(lever: Lever, holder: string | number, atMs: number): void;
   cancel(): void;
-  isHeld(lever: Lever): boolean;
-  /** Reports each change of `isHeld`. Returns the undo. */
-  watch(onChange: () => void): () => void;
+  /** Reports each time that a lever goes down or up. Returns the undo. */
+  watch(lever: Lever, onChange: (held: boolean) => void): () => void;
 }
 
 /** What the drawn key is given: its state, and where its touches go. */

@@ -1,13 +1,14 @@
 import { endOf } from '@/core/morse/timing';
 
 import type { KeyEvent } from './events';
+import { rereadLetters } from './hand/reread';
 import {
   NOTHING_KEYED,
   stepKeyedAnswer,
   type AnswerEdit,
   type KeyedAnswer,
 } from './keyedAnswer';
-import { readLetters, readPattern, type KeyedLetter } from './letters';
+import { readPattern, type KeyedLetter } from './letters';
 import { classifyGap, limitsApart, type Gap, type KeyLimits } from './limits';
 
 /** A hand needs this long to get from Backspace back to the key. */
@@ -51,21 +52,16 @@ export function newKeyer(limits: KeyLimits): Keyer {
   };
 }
 
-/** The part of a keyer that its letters are read from. */
-type Keyed = Pick<Keyer, 'closed' | 'limits'> & {
-  readonly open: Pick<KeyedAnswer, 'presses'>;
-};
-
-export function openPattern({ open, limits }: Keyed): string {
+export function openPattern({ open, limits }: Keyer): string {
   return readPattern(open.presses, limits);
 }
 
-function openLetter(keyed: Keyed): KeyedLetter[] {
+function openLetter(keyer: Keyer): KeyedLetter[] {
   const {
     open: { presses },
     limits,
-  } = keyed;
-  const pattern = openPattern(keyed);
+  } = keyer;
+  const pattern = openPattern(keyer);
   return pattern ? [{ pattern, presses, limits, endsWord: false }] : [];
 }
 
@@ -99,16 +95,15 @@ export function allLetters(keyer: Keyer): readonly KeyedLetter[] {
   return withGap(keyer, closingGap(keyer)).closed;
 }
 
-/** The end of `allLetters`, at a cost that does not grow with the text. */
-export function lastLetters(keyer: Keyed, count: number): KeyedLetter[] {
-  return [...keyer.closed.slice(-count), ...openLetter(keyer)].slice(-count);
+function lastLetter(keyer: Keyer): KeyedLetter | undefined {
+  return openLetter(keyer)[0] ?? keyer.closed.at(-1);
 }
 
 /** The last letter stays lit on the tree until the next one is begun. */
 export function litPattern(keyer: Keyer): string {
-  const held = keyer.open.downAtMs !== null;
-  const [lit] = held ? openLetter(keyer) : lastLetters(keyer, 1);
-  return lit?.pattern ?? '';
+  return keyer.open.downAtMs === null
+    ? (lastLetter(keyer)?.pattern ?? '')
+    : openPattern(keyer);
 }
 
 /** How long from now until the silence should show as the next kind of gap. */
@@ -124,7 +119,7 @@ export function silenceWaitMs(keyer: Keyer): number | null {
 
 function beginPress(keyer: Keyer, atMs: number): Keyer {
   const { limits, silenceSince } = keyer;
-  const last = lastLetters(keyer, 1)[0]?.presses.at(-1);
+  const last = lastLetter(keyer)?.presses.at(-1);
   const timed = last !== undefined && silenceSince === 'press';
   const next = withGap(
     keyer,
@@ -151,17 +146,9 @@ function backspace(keyer: Keyer): Keyer {
   };
 }
 
-/** Reads again what was keyed by hand since the limits last changed. */
 function reread(keyer: Keyer, limits: KeyLimits): Keyer {
   const { closed } = withGap(keyer, 'letter');
-  const kept =
-    closed.findLastIndex(
-      (letter) =>
-        letter.limits !== keyer.limits ||
-        letter.presses.some(({ mark }) => mark),
-    ) + 1;
-  const presses = closed.slice(kept).flatMap((letter) => letter.presses);
-  const letters = [...closed.slice(0, kept), ...readLetters(presses, limits)];
+  const letters = rereadLetters(closed, keyer.limits, limits);
   const stillOpen = keyer.open.presses.length > 0 ? letters.pop() : undefined;
   return stillOpen
     ? {

@@ -47,6 +47,21 @@ export function readLetters(
   return letters;
 }
 
+export function sameLetters(
+  a: readonly KeyedLetter[],
+  b: readonly KeyedLetter[],
+): boolean {
+  return (
+    a.length === b.length &&
+    a.every(
+      ({ pattern, presses, endsWord }, at) =>
+        pattern === b[at].pattern &&
+        presses === b[at].presses &&
+        endsWord === b[at].endsWord,
+    )
+  );
+}
+
 export function signsOfLetters(letters: readonly KeyedLetter[]): Sign[] {
   const signs: Sign[] = [];
   for (const { pattern, endsWord } of letters) {

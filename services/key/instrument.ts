@@ -30,7 +30,7 @@ export function createInstrument(setup: Setup): Instrument {
     left: new Set(),
     right: new Set(),
   };
-  const watchers = new Set<() => void>();
+  const watchers = new Map<(held: boolean) => void, Lever>();
   let sounding = false;
   let buttonTones: (() => void)[] = [];
   let buttonsBusyUntilMs = 0;
@@ -45,8 +45,10 @@ export function createInstrument(setup: Setup): Instrument {
     send,
   });
 
-  function notify(): void {
-    for (const onChange of watchers) onChange();
+  function notify(lever: Lever, held: boolean): void {
+    for (const [onChange, watched] of watchers) {
+      if (watched === lever) onChange(held);
+    }
   }
 
   function silence(atMs?: number): void {
@@ -81,13 +83,13 @@ export function createInstrument(setup: Setup): Instrument {
       if (holders[lever].has(holder) || !accepts()) return;
       if (holders[lever].add(holder).size > 1) return;
       move(lever, true, atMs);
-      notify();
+      notify(lever, true);
     },
 
     up(lever, holder, atMs) {
       if (!holders[lever].delete(holder) || holders[lever].size > 0) return;
       move(lever, false, atMs);
-      notify();
+      notify(lever, false);
     },
 
     cancel() {
@@ -98,13 +100,11 @@ export function createInstrument(setup: Setup): Instrument {
       if (sounding) silence();
       else keyOutputs.up();
       if (keyHeld) send({ type: 'cancel' });
-      notify();
+      for (const onChange of watchers.keys()) onChange(false);
     },
 
-    isHeld: (lever) => holders[lever].size > 0,
-
-    watch(onChange) {
-      watchers.add(onChange);
+    watch(lever, onChange) {
+      watchers.set(onChange, lever);
       return () => void watchers.delete(onChange);
     },
 

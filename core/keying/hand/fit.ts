@@ -52,24 +52,27 @@ function scatter(sorted: readonly number[]): number {
   );
 }
 
+/** Each length over the one before it. */
+function stepsOf(sorted: readonly number[]): number[] {
+  return sorted.map((ms, at) => ms / sorted[Math.max(0, at - 1)]);
+}
+
 /** Parts presses into short and long, where two lengths describe them best. */
 function splitMarks(sorted: readonly number[]): number[][] {
-  let best = { cost: Infinity, kinds: [] as number[][] };
-  for (
-    let cut = LEAST_OF_A_KIND;
-    cut + LEAST_OF_A_KIND <= sorted.length;
-    cut++
-  ) {
+  let best = { cost: Infinity, kinds: [[], []] as number[][] };
+  stepsOf(sorted).forEach((step, cut) => {
+    const fewest = Math.min(cut, sorted.length - cut);
+    if (step < CLEAR_OF_LIMIT || fewest < LEAST_OF_A_KIND) return;
     const kinds = [sorted.slice(0, cut), sorted.slice(cut)];
     const cost = scatter(kinds[0]) + scatter(kinds[1]);
     if (cost < best.cost) best = { cost, kinds };
-  }
+  });
   return best.kinds.map((kind) => near(kind, median(kind), SLIP));
 }
 
 /** The larger side of the widest step, if that is wide enough to part two kinds. */
 function withoutStrays(sorted: number[], leastStep: number): number[] {
-  const steps = sorted.map((ms, at) => ms / sorted[Math.max(0, at - 1)]);
+  const steps = stepsOf(sorted);
   const cut = steps.indexOf(Math.max(...steps));
   if (steps[cut] < leastStep) return sorted;
   return cut >= sorted.length / 2 ? sorted.slice(0, cut) : sorted.slice(cut);

@@ -99,6 +99,13 @@ it.each([
   }
 });
 
+it('leaves the words of another hand as they were read', () => {
+  const tab = keyTab();
+  tab.key(timesOf('CQ DE', { ...idealHand(80), wordGapMs: 2000 }));
+  tab.key(timesOf('SOS SOS', SLOW));
+  expect([tab.match(), tab.text()]).toEqual([true, 'CQ DE SOS SOS']);
+});
+
 it('coaches a hand that leaves no gaps, which no limits could read', () => {
   const tab = keyTab();
   tab.key(timesOf('PARIS', { ...idealHand(80), letterGapMs: 80 }));
