@@ -5,6 +5,7 @@ import { File } from 'expo-file-system';
 import { errorLogText } from '@/services/errorLog';
 import { hideNotice } from '@/store/notice';
 import { clearReceived, setPhase } from '@/store/receiver';
+import { changeSettings } from '@/store/saved';
 import { control, launch, openTab, tap, wait } from '@/test/phone';
 import { createRenderer, FAINT_DB, levelsOf } from '@/test/replayInput';
 import { storage } from '@/test/studioFiles';
@@ -122,6 +123,7 @@ it('keeps the text up to where a file is damaged', async () => {
 });
 
 it('reads a faint recording again at the advised sensitivity', async () => {
+  await act(() => changeSettings({ sensitivity: 1 }));
   await open(recordingOf('PARIS PARIS', { overRoomDb: FAINT_DB }));
   expect(received()).toBe('');
   expect(status()).toContain('Faint signal');

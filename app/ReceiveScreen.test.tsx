@@ -32,7 +32,7 @@ async function replay(levels, thenMs = 1500) {
 
 async function stepSensitivity(actionName, times) {
   for (let step = 0; step < times; step++) {
-    fireEvent(control('Sensitivity', 'slider'), 'accessibilityAction', {
+    fireEvent(control('Sensitivity', 'adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
     await wait();
@@ -93,15 +93,16 @@ describe('listening', () => {
   });
 
   it('suggests more sensitivity for a faint tone, which works at once and is saved', async () => {
-    await wait(3000);
+    await stepSensitivity('decrement', 4);
+    await wait(11_000);
     await replay(levelsOf('PARIS PARIS', { overRoomDb: FAINT_DB }), 0);
     expect(received()).toBe('');
     expect(says(/Raise the sensitivity/)).toBe(true);
-    await wait(4000);
-    await stepSensitivity('increment', 4);
-    await replay(levelsOf('PARIS', { overRoomDb: FAINT_DB }));
-    expect(received()).toBe('PARIS');
-    expect((await repository.settings()).sensitivity).toBe(9);
+    await stepSensitivity('increment', 5);
+    await wait(1500);
+    expect(received()).toBe('PARIS PARIS');
+    expect(says('Faint signal')).toBe(false);
+    expect((await repository.settings()).sensitivity).toBe(6);
   });
 
   it('puts cleared text back in front of what has come since', async () => {

@@ -9,8 +9,8 @@ import type {
 import { seededRandom } from './random';
 
 const ROOM_DB = -70;
-/** A tone this far over the room stays under the default line. */
-export const FAINT_DB = 8;
+/** A tone this far over the room is missed at sensitivity 1, and read at 5. */
+export const FAINT_DB = 10;
 const SAMPLE_RATE = 12_000;
 const TONE_HZ = 600;
 const LEVELS_PER_CHUNK = 5;
