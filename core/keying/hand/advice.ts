@@ -40,13 +40,19 @@ const NEAR_LIMIT = 1.35;
 const OFTEN = 0.3;
 /** In the first presses, a kind this close to a limit has missed it only by luck. */
 const BOUND_TO_CROSS = { deviations: 1.5, atMost: 0.15 } as const;
+/** Fewer gaps of a kind say nothing of it. */
 const LEAST_GAPS = 3;
+/** What is left between gaps of 3 and 7 dots when each varies by a quarter. */
+const CLEAR_STEP = 1.4;
+/** Past this ratio to its usual length, a gap is of a longer kind. */
 const LONGER_KIND = 1.3;
 /** No character is this long. */
 const UNBROKEN_PRESSES = 12;
 
-function fitRecent(samples: readonly Sample[]): HandFit | null {
-  const recent = fitHand(lengthsOf(samples.slice(-PRESSES.judged)));
+function fitFurtherBack(
+  samples: readonly Sample[],
+  recent: HandFit | null,
+): HandFit | null {
   if (samples.length <= PRESSES.judged) return recent;
   const longer = fitHand(lengthsOf(samples));
   if (!recent || !longer) return recent ?? longer;
@@ -89,6 +95,7 @@ function evidenceOf(
 ): readonly number[] {
   // Between two SOS there is one word gap, which counts if it stands well out.
   if (kind === 'wordGapMs') {
+    if (seen.letterGapMs.length < LEAST_GAPS) return [];
     return seen[kind].filter(
       (gapMs) =>
         gapMs > WIDEST_KIND * hand.letterGapMs && recentGapsMs.includes(gapMs),
@@ -96,6 +103,12 @@ function evidenceOf(
   }
   const few = kind.endsWith('GapMs') && seen[kind].length < LEAST_GAPS;
   return few ? [] : seen[kind];
+}
+
+/** Lengths that leave a wide space round a limit may well be of two kinds. */
+function partedAt(limitMs: number, sortedMs: readonly number[]): boolean {
+  const above = sortedMs.findIndex((lengthMs) => lengthMs >= limitMs);
+  return above > 0 && sortedMs[above] >= CLEAR_STEP * sortedMs[above - 1];
 }
 
 function findFault(
@@ -124,6 +137,7 @@ function findFault(
       if (misread === 1 && ofGaps && over) {
         return !mayBeMeant(kind, usualMs, gapsMs, limits);
       }
+      if (ofGaps && partedAt(limits[limit], seen)) return false;
       if (misread >= OFTEN) return true;
       if (misread > 0 || fault === standing) {
         return ratioOf(usualMs, limits[limit]) < NEAR_LIMIT;
@@ -148,10 +162,15 @@ export function adviseOn(
   reading: Reading,
   standing: Advice | null,
 ): Advice | null {
-  const fit = fitRecent(samples);
-  const fault =
-    fit && findFault(fit, samples, limits, reading, standing?.fault);
-  if (fault) return { fault, hand: fit.hand };
+  const adviceFor = (fit: HandFit | null): Advice | null => {
+    const fault =
+      fit && findFault(fit, samples, limits, reading, standing?.fault);
+    return fault ? { fault, hand: fit.hand } : null;
+  };
+  const recent = fitHand(lengthsOf(samples.slice(-PRESSES.judged)));
+  const readWell = recent !== null && adviceFor(recent) === null;
+  const advice = readWell ? null : adviceFor(fitFurtherBack(samples, recent));
+  if (advice) return advice;
   const last = samples.slice(-UNBROKEN_PRESSES);
   const unbroken =
     reading === 'text' &&

@@ -5,6 +5,7 @@ import { seededRandom } from '@/test/random';
 
 import { keyLimitsOf } from '../limits';
 import { tierDotMs, TIERS } from '../tiers';
+import { mean } from './samples';
 import { matchedWpm } from './speed';
 
 const TEXT = 'THE QUICK BROWN FOX JUMPS OVER 12 LAZY DOGS';
@@ -18,18 +19,20 @@ const SLOW = {
 const eachSeed = (count, run) =>
   Array.from({ length: count }, (_, seed) => run(seededRandom(1000 * seed)));
 
+function wrongAfterOneTap(hand, vary) {
+  const tab = keyTab();
+  tab.key(timesOf('SOS SOS', hand, vary));
+  tab.match();
+  tab.clear();
+  tab.key(timesOf(TEXT, hand, vary));
+  return distance(tab.text(), TEXT) / TEXT.length;
+}
+
 it('reads 99% of 200 hands after two SOS and at most one tap', () => {
-  const wrong = eachSeed(200, (random) => {
-    const [tab, hand] = [keyTab(), randomHand(random)];
-    tab.key(timesOf('SOS SOS', hand, jitter(random, 0.2)));
-    tab.match();
-    tab.clear();
-    tab.key(timesOf(TEXT, hand, jitter(random, 0.2)));
-    return distance(tab.text(), TEXT);
-  });
-  expect(wrong.reduce((a, b) => a + b) / (200 * TEXT.length)).toBeLessThan(
-    0.01,
+  const wrong = eachSeed(200, (random) =>
+    wrongAfterOneTap(randomHand(random), jitter(random, 0.2)),
   );
+  expect(mean(wrong)).toBeLessThan(0.01);
 });
 
 it.each([
@@ -60,6 +63,18 @@ it.each(TIERS)('says nothing to a hand that %s reads well', (tier) => {
       expect([tab.text(), tab.everAdvised]).toEqual([text, false]);
     });
   }
+});
+
+it('reads 88% of sloppy hands, whose lengths have long tails', () => {
+  const wrong = eachSeed(60, (random) => {
+    const normal = () =>
+      Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random());
+    return wrongAfterOneTap(
+      randomHand(random),
+      (ms) => ms * Math.exp(0.2 * normal()),
+    );
+  });
+  expect(mean(wrong)).toBeLessThan(0.12);
 });
 
 it('says nothing of one slip', () => {

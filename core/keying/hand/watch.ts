@@ -41,6 +41,12 @@ export function newHandWatch(reading: Reading): HandWatch {
 const PAUSE_BY_READING_MS = { character: 1200, text: PAUSE_MS } as const;
 /** The limits in use are changed when the hand has moved by this ratio. */
 const WORTH_SAVING = 1.06;
+/** A matched hand that has moved less is followed, and not offered a new match. */
+const WORTH_OFFERING = 1.3;
+
+function handsApart(a: Hand, b: Hand): number {
+  return limitsApart(handLimits(a), handLimits(b));
+}
 
 export function watchHand(
   watch: HandWatch,
@@ -66,11 +72,16 @@ export function watchHand(
   );
   const samples = [...watch.samples, sample].slice(-PRESSES.measured);
   const matched = keying[handSettingOf(keying)];
+  const advice = adviseOn(samples, limits, reading, watch.advice);
+  const sameHand =
+    matched &&
+    advice?.hand &&
+    handsApart(matched, advice.hand) < WORTH_OFFERING;
   return {
     reading,
     keyed,
     samples,
-    advice: adviseOn(samples, limits, reading, watch.advice),
+    advice: sameHand ? null : advice,
     followed: matched ? followHand(watch.followed ?? matched, sample) : null,
   };
 }
@@ -81,6 +92,5 @@ export function handToSave(watch: HandWatch, keying: Keying): Hand | null {
   const { followed, advice } = watch;
   // A hand that is misread has jumped, and would be followed the wrong way.
   if (!matched || !followed || advice) return null;
-  const moved = limitsApart(handLimits(matched), handLimits(followed));
-  return moved >= WORTH_SAVING ? followed : null;
+  return handsApart(matched, followed) >= WORTH_SAVING ? followed : null;
 }
