@@ -74,7 +74,10 @@ export function useExercise(covered: boolean): ExerciseInHand {
   const { wpm } = playedSpeed(settings, plan);
   const limits = keyLimitsOf(settings);
   const { play, stop } = usePlayer();
-  const outputs = useOutputs('exercise', wpm);
+  const outputs = useOutputs(
+    exercise.form.respond === 'key' ? 'promptsAndKey' : 'prompts',
+    wpm,
+  );
   const silence = exercise.form.present === 'signal' ? outputs.silence : null;
   const wanted: Pause | null =
     silence || outputs.warning ? 'interruption' : covered ? 'dialog' : null;

@@ -62,7 +62,8 @@ export function useOutputs(use: OutputUse, wpm: number): OutputControls {
       void changeSettings(switchOutput(output, !on[output], use));
       // An exercise says so itself, since it has to wait.
       const last = offered.every((other) => on[other] === (other === output));
-      if (last && use !== 'exercise') showError('playback:silence.allOff');
+      if (last && (use === 'key' || use === 'playback'))
+        showError('playback:silence.allOff');
       const slowsDown = use !== 'key' && !audible(useSaved.getState().settings);
       if (lights && output === 'torch' && tooFast && !slowsDown) {
         showNotice('playback:torchTooFast', { values: { wpm: TOP_WPM.torch } });

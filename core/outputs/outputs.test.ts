@@ -3,7 +3,13 @@ import * as v from 'valibot';
 
 import { INITIAL_SETTINGS, SettingsSchema } from '@/core/records/settings';
 
-import { fastestWpm, outputsFor, silenceOf, switchOutput } from './outputs';
+import {
+  fastestWpm,
+  outputsFor,
+  silenceOf,
+  switchedOn,
+  switchOutput,
+} from './outputs';
 
 const given = (change) => ({ ...INITIAL_SETTINGS, ...change });
 
@@ -24,7 +30,7 @@ it('neither silences nor buzzes prompts for settings that knew only the key’s 
 
 it('switches the key, what is played, or in an exercise both', () => {
   expect(
-    ['key', 'playback', 'exercise'].map((use) =>
+    ['key', 'playback', 'promptsAndKey'].map((use) =>
       switchOutput('sound', false, use),
     ),
   ).toEqual([
@@ -87,4 +93,14 @@ it('either drives some output at any speed asked for, or names the silence', () 
       },
     ),
   );
+});
+
+it('shows Vibration as on in a keyed exercise while the key buzzes, until prompts depend on it', () => {
+  const shown = (change, use) =>
+    switchedOn({ ...INITIAL_SETTINGS, ...change }, use).vibration;
+  expect([
+    shown({}, 'promptsAndKey'),
+    shown({}, 'prompts'),
+    shown({ playSound: false }, 'promptsAndKey'),
+  ]).toEqual([true, false, false]);
 });

@@ -4,8 +4,8 @@ export const OUTPUTS = ['sound', 'vibration', 'screen', 'torch'] as const;
 
 export type Output = (typeof OUTPUTS)[number];
 
-/** Who signals: the user's key, the app, or each in turn. */
-export type OutputUse = 'key' | 'playback' | 'exercise';
+/** What signals. In a keyed exercise, the prompts and the key do so in turn. */
+export type OutputUse = 'key' | 'playback' | 'prompts' | 'promptsAndKey';
 
 /** The highest speed at which each output signals. */
 export const TOP_WPM = {
@@ -48,15 +48,19 @@ export function switchedOn(
   settings: OutputSettings,
   use: OutputUse,
 ): Record<Output, boolean> {
+  // Once the prompts cannot be heard, what matters is whether they can be felt.
+  const keyBuzzes =
+    use === 'promptsAndKey' && settings.vibration && audible(settings);
   return {
     sound: use === 'key' ? settings.keySound : settings.playSound,
-    vibration: use === 'key' ? settings.vibration : settings.playVibration,
+    vibration:
+      use === 'key' ? settings.vibration : settings.playVibration || keyBuzzes,
     screen: settings.screen,
     torch: settings.torch,
   };
 }
 
-/** An exercise has one row of toggles, so it switches key and prompts alike. */
+/** A keyed exercise has one row of toggles for both key and prompts. */
 export function switchOutput(
   output: Output,
   on: boolean,
@@ -67,7 +71,8 @@ export function switchOutput(
     output === 'sound'
       ? [{ keySound: on }, { playSound: on }]
       : [{ vibration: on }, { playVibration: on }];
-  return { ...(use !== 'playback' && key), ...(use !== 'key' && played) };
+  const keyed = use === 'key' || use === 'promptsAndKey';
+  return { ...(keyed && key), ...(use !== 'key' && played) };
 }
 
 export function outputsFor(
