@@ -1,23 +1,19 @@
 import type { Channel } from './channel';
 import { chooseLetters, type Chosen } from './choice';
-import {
-  HOP_MS,
-  HOPS_PER_BLOCK,
-  RING_MASK,
-  type Spectrogram,
-} from './dsp/spectrogram';
+import { HOP_MS, RING_MASK, type Spectrogram } from './dsp/spectrogram';
 import { sum } from './math';
 import type { Reading } from './reading';
 import { demandsAt, SENSITIVITY } from './sensitivity';
+import { LOWEST_BIN } from './track/candidates';
 
 /** Advice is about this much of the latest sound. */
 const RECENT_MS = 8000;
 /** It takes this many marks, gained or lost, to be worth moving the slider. */
 const LEAST_MARKS = 4;
-/** A tone has this share of all the power, in this many of the recent blocks. */
-const TONE = { share: 0.6, blocks: 6 };
-/** Morse has shown itself by this long after its tone began. */
-const GRACE_HOPS = 4500 / HOP_MS;
+/** A held tone has this share of all the power, and this many times the noise's. */
+const HELD = { share: 0.3, overNoise: 30, fromMs: 2500 };
+/** Beeps have this score. Morse would have shown itself in this time. */
+const BEEPS = { score: 2, forMs: 4500 };
 
 export type Advised = Pick<Reading, 'advice' | 'advisedSensitivity'>;
 
@@ -27,24 +23,31 @@ function marksIn(chosen: readonly Chosen[]): number {
   return sum(chosen.map(({ letter }) => letter.marks.length));
 }
 
-/** Whether a channel has had a pure tone of late, and for long enough to be read. */
-function hasTone(
-  { hops, ring }: Spectrogram,
-  { levels, fromHop }: Channel,
+/** Only a tone that has lasted about 2 s lifts the floor of its bin. */
+function hasHeldTone({ hops, ring, floors, noise }: Spectrogram): boolean {
+  const least = HELD.share * ring[(hops - 1) & RING_MASK].total;
+  return (
+    hops * HOP_MS > HELD.fromMs &&
+    floors.some(
+      (floor, bin) =>
+        floor > least &&
+        floor > HELD.overNoise * noise[bin] &&
+        bin >= LOWEST_BIN,
+    )
+  );
+}
+
+function hasBeeps(
+  { heard: { letters, scores } }: Channel,
+  fromMs: number,
 ): boolean {
-  const { line } = demandsAt(SENSITIVITY.min);
-  const tonal: number[] = [];
-  for (
-    let hop = Math.max(fromHop, hops - RECENT_MS / HOP_MS);
-    hop < hops;
-    hop += HOPS_PER_BLOCK
-  ) {
-    const at = hop & RING_MASK;
-    const power = levels.ridge[at];
-    if (power > TONE.share * ring[at].total && power > line * levels.floor[at])
-      tonal.push(hop);
-  }
-  return tonal.length >= TONE.blocks && hops - tonal[0] > GRACE_HOPS;
+  const marks = letters.flatMap((letter, i) =>
+    letter.endMs > fromMs && scores[i] > BEEPS.score ? letter.marks : [],
+  );
+  return (
+    marks.length > LEAST_MARKS &&
+    marks[marks.length - 1].end.ms - marks[0].start.ms > BEEPS.forMs
+  );
 }
 
 /** Tries other settings on the latest sound, so that advice is only given if it works. */
@@ -54,8 +57,9 @@ export function adviceOn(
   sensitivity: number,
 ): Advised {
   const { max, default: usual } = SENSITIVITY;
+  const fromMs = spectra.hops * HOP_MS - RECENT_MS;
   const printedAt = (step: number): Chosen[] =>
-    chooseLetters(channels, step, spectra.hops * HOP_MS - RECENT_MS);
+    chooseLetters(channels, step, fromMs);
   const printed = printedAt(sensitivity);
   const most = printedAt(max);
 
@@ -82,7 +86,11 @@ export function adviceOn(
     return { advice: 'lower', advisedSensitivity: usual };
   }
   return most.length === 0 &&
-    channels.some((channel) => hasTone(spectra, channel))
+    (hasHeldTone(spectra) ||
+      channels.some(
+        (channel) =>
+          channel.passagesAt(max).length === 0 && hasBeeps(channel, fromMs),
+      ))
     ? { advice: 'notMorse', advisedSensitivity: null }
     : NO_ADVICE;
 }

@@ -1,7 +1,8 @@
 import { createKeyDetector } from './detect/detector';
 import type { Levels } from './detect/levels';
-import { HOP_MS, HOPS_PER_BLOCK, type Spectrogram } from './dsp/spectrogram';
-import { clamp, sum } from './math';
+import type { Spectrogram } from './dsp/spectrogram';
+import { sum } from './math';
+import { watchOpening } from './opening';
 import { BEEPER_REST_MS } from './squelch/beepers';
 import { morseScores } from './squelch/morseScore';
 import { passagesOf, type Passage } from './squelch/squelch';
@@ -15,19 +16,12 @@ import type { PitchTracker } from './track/tracker';
 /** A channel holds a sender once its last letters have this score between them. */
 const SENDER = { letters: 8, score: 6 };
 
-/** When an opening is read again: before its letters settle, and while its spectra last. */
-const REREAD = {
-  afterMs: 4500,
-  leadMs: 2000,
-  mostMs: 9500,
-  underLogOdds: 4,
-  withinHz: 30,
-};
-
 /** All that listens to one pitch: detector, timing and squelch. */
 export interface Channel extends Tuned {
   readonly fromHop: number;
   readonly levels: Levels;
+  /** The pitch of its last likely letter. The tracker may have strayed since. */
+  readonly pitchHz: number;
   /** Its latest letters, whether Morse or not. */
   readonly heard: Passage;
   /** The kind of gap that the last mark has had after it so far. */
@@ -53,7 +47,7 @@ export function createChannel(
 ): Channel {
   let detector = createKeyDetector(spectra, tracker, fromHop);
   let search = createTimingSearch(knownDotMs);
-  let opening: { ms: number; hz: number } | undefined;
+  const rereadHop = watchOpening(spectra);
   const heard: Passage = { letters: [], scores: [] };
   let closed = false;
   let ended = false;
@@ -64,6 +58,7 @@ export function createChannel(
     fromHop,
     levels: detector.levels,
     merit: 0,
+    pitchHz: tracker.hz,
     heard,
     gap: WORD_GAP,
     soundingFromMs: Infinity,
@@ -72,42 +67,15 @@ export function createChannel(
       (passages[sensitivity] ??= passagesOf(channel.heard, sensitivity, ended)),
   };
 
-  /** Reads a doubtful opening once more, now that its pitch and level are known. */
-  function rereadOpening(): void {
-    if (
-      channel.merit < 1 ||
-      channel.gap === GAP ||
-      channel.soundingFromMs < Infinity ||
-      opening?.ms === Infinity
-    )
-      return;
-    const { letters, scores } = channel.heard;
-    opening ??= {
-      ms: letters[scores.findIndex((score) => score > 0)].startMs,
-      hz: tracker.hz,
-    };
-    const nowMs = spectra.hops * HOP_MS;
-    if (nowMs < opening.ms + REREAD.afterMs) return;
-    const startMs = Math.max(0, opening.ms - REREAD.leadMs);
-    opening.ms = Infinity;
-    const sure = letters.every(({ logOdds }) => logOdds > REREAD.underLogOdds);
-    if (
-      sure ||
-      nowMs - startMs > REREAD.mostMs ||
-      Math.abs(tracker.hz - opening.hz) > REREAD.withinHz
-    )
-      return;
-    detector = detector.rewound(
-      HOPS_PER_BLOCK * Math.floor(startMs / HOP_MS / HOPS_PER_BLOCK),
-    );
-    search = createTimingSearch(knownDotMs);
-    channel.levels = detector.levels;
-  }
-
   function advance(stopped: boolean): void {
     if (closed) return;
     closed = stopped;
-    rereadOpening();
+    const hop = rereadHop(channel);
+    if (hop !== null) {
+      detector = detector.rewound(hop);
+      search = createTimingSearch(knownDotMs);
+      channel.levels = detector.levels;
+    }
     detector.advance().forEach(search.add);
     const now = detector.totals();
     const path = search.best(now);
@@ -126,10 +94,9 @@ export function createChannel(
     const letters = lettersUpTo(last, old.letters);
     const scores = morseScores(letters, old.letters, old.scores);
     channel.heard = { letters, scores };
-    channel.merit =
-      sum(
-        scores.slice(-SENDER.letters).map((score) => clamp(score, 0, Infinity)),
-      ) / SENDER.score;
+    const recent = scores.slice(-SENDER.letters);
+    channel.merit = sum(recent.filter((score) => score > 0)) / SENDER.score;
+    if (recent[recent.length - 1] > 0) channel.pitchHz = tracker.hz;
     passages = [];
   }
 

@@ -12,6 +12,7 @@ export interface Chosen {
   readonly letter: Letter;
   readonly score: number;
   readonly channel: Channel;
+  readonly pitchHz: number;
   readonly startsWord: boolean;
   /** The kind of gap that it has had after it so far. */
   readonly gapAfter: number;
@@ -33,6 +34,7 @@ function offersOf(
         letter,
         score: scores[first + i],
         channel,
+        pitchHz: channel.pitchHz,
         startsWord: letter.startsWord || first + i === 0,
         gapAfter: letter === last ? lastGap : LETTER_GAP,
       })),

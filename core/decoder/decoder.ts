@@ -49,12 +49,15 @@ interface Run {
   fromMs: number;
   /** Those that the meter draws, settled or not. */
   traced: readonly Chosen[];
-  latest?: Chosen;
+  /** When the last letter that is no longer revisable ended, or 0. */
+  heardMs: number;
   stopped: boolean;
 }
 
-function samePrint(a: Chosen, b: Chosen): boolean {
-  return a.letter === b.letter && a.gapAfter === b.gapAfter;
+function samePrint(a: readonly Chosen[], b: readonly Chosen[]): boolean {
+  const same = ({ letter, gapAfter }: Chosen, i: number): boolean =>
+    letter === b[i].letter && gapAfter === b[i].gapAfter;
+  return a.length === b.length && a.every(same);
 }
 
 export function createDecoder({
@@ -62,13 +65,18 @@ export function createDecoder({
   sensitivity = SENSITIVITY.default,
 }: DecoderOptions): Decoder {
   let step = stepOf(sensitivity);
-  let sender: { dotMs: number; pitchHz: number } | null = null;
+  let lastSettled: Chosen | undefined;
   let settled = BLANK_COPY;
   let shown = BLANK_COPY;
   let run = startRun();
   let reading: Reading | null = null;
 
   const nowMs = (): number => run.spectra.hops * HOP_MS;
+  const latest = (): Chosen | undefined => run.revisable.at(-1) ?? lastSettled;
+  const heardMs = (): number =>
+    run.revisable.at(-1)?.letter.endMs ?? run.heardMs;
+  const dotMs = (chosen = latest()): number | undefined =>
+    chosen && dotMsOf(chosen.letter.fist);
 
   function startRun(): Run {
     const spectra = createSpectrogram(sampleRate);
@@ -76,11 +84,12 @@ export function createDecoder({
       spectra,
       meter: createMeter(spectra),
       select: createSelection(spectra, (tracker, fromHop) =>
-        createChannel(spectra, tracker, fromHop, sender?.dotMs),
+        createChannel(spectra, tracker, fromHop, dotMs()),
       ),
       channels: [],
       revisable: [],
       traced: [],
+      heardMs: 0,
       fromMs: -Infinity,
       stopped: false,
     };
@@ -95,28 +104,19 @@ export function createDecoder({
     );
     if (old.length === 0) return;
     settled = withLetters(settled, old, demandsAt(step).line);
-    run.fromMs = settled.endMs;
+    lastSettled = old.at(-1);
+    run.fromMs = run.heardMs = settled.endMs;
     run.revisable = run.revisable.slice(old.length);
   }
 
   function revise(): void {
     const chosen = chooseLetters(run.channels, step, run.fromMs);
-    const old = run.revisable;
+    if (!samePrint(chosen, run.revisable)) {
+      const { line } = demandsAt(step);
+      shown = reusing(shown, withLetters(settled, chosen, line));
+    }
     run.revisable = run.traced = chosen;
     reading = null;
-    if (
-      chosen.length === old.length &&
-      chosen.every((one, i) => samePrint(one, old[i]))
-    )
-      return;
-    shown = reusing(shown, withLetters(settled, chosen, demandsAt(step).line));
-    const latest = chosen.at(-1);
-    if (!latest || latest.letter === run.latest?.letter) return;
-    run.latest = latest;
-    sender = {
-      dotMs: dotMsOf(latest.letter.fist),
-      pitchHz: latest.channel.tracker.hz,
-    };
   }
 
   function onBlock(): void {
@@ -138,21 +138,20 @@ export function createDecoder({
   }
 
   function snapshot(): Reading {
-    const { spectra, channels, meter, traced, latest } = run;
+    const { spectra, channels, meter, traced } = run;
     const trace = meter.trace(
       traced.flatMap(({ letter }) => letter.marks),
       traced.at(-1)?.channel.soundingFromMs ?? Infinity,
     );
-    const wpm = sender && wpmAt(sender.dotMs);
-    const idle = nowMs() - (latest?.letter.endMs ?? 0) >= IDLE_MS;
+    const wpm = wpmAt(dotMs() ?? Infinity);
+    const idle = nowMs() - heardMs() >= IDLE_MS;
     return {
       lines: shown.lines,
       text: shown.text,
       symbols: shown.symbols,
-      wpm,
-      pitchHz: sender && sender.pitchHz,
-      tooFast:
-        !idle && latest !== undefined && wpm !== null && wpm >= TOO_FAST_WPM,
+      wpm: wpm || null,
+      pitchHz: latest()?.pitchHz ?? null,
+      tooFast: !idle && heardMs() > 0 && wpm >= TOO_FAST_WPM,
       idle,
       ...adviceOn(spectra, channels, step),
       levelDb: trace.at(-1)?.levelDb ?? SILENCE_DB,
@@ -187,6 +186,8 @@ export function createDecoder({
       settle(Infinity);
     },
     clear() {
+      lastSettled = latest();
+      run.heardMs = heardMs();
       settled = shown = BLANK_COPY;
       run.revisable = [];
       run.fromMs = nowMs();

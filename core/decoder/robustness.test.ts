@@ -53,6 +53,12 @@ describe('other sounds', () => {
     });
   });
 
+  it('says that a held tone is not Morse', () => {
+    const decoder = createDecoder({ sampleRate: SAMPLE_RATE });
+    decoder.push(tone(5, 700, (t) => t > 1));
+    expect(decoder.read().advice).toBe('notMorse');
+  });
+
   it.each(Object.keys(BEEPERS))(
     'never prints for %s, and says that it is not Morse',
     (name) => {

@@ -11,6 +11,7 @@ const DB_PER_STEP = 2;
 // is 9.8 dB, so the steps share out the little that can still be read.
 const SCORES = [4, 4, 4, 4, 4, 3.3, 2.6, 1.9, 1.2, 0.5];
 const MEANS_DB = [25, 23, 21, 19, 17, 16.6, 16.1, 15.6, 15, 10];
+const LENIENCY_PER_STEP = 0.3;
 
 /** What sound must have to be printed. Levels are powers, over the floor's. */
 interface Demands {
@@ -19,6 +20,8 @@ interface Demands {
   readonly meanOverFloor: number;
   /** The Morse score that opens the squelch. */
   readonly score: number;
+  /** The benefit of the doubt that each letter gets. */
+  readonly leniency: number;
 }
 
 /** The nearest step of the slider. */
@@ -41,5 +44,6 @@ export function demandsAt(step: number): Demands {
     line: amplitudeOf(thresholdDbAt(step)) ** 2,
     meanOverFloor: amplitudeOf(MEANS_DB[index]) ** 2,
     score: SCORES[index],
+    leniency: LENIENCY_PER_STEP * Math.max(0, step - SENSITIVITY.default),
   };
 }

@@ -13,18 +13,14 @@ const LOOK_AHEAD_HOPS = 12;
 
 // Stretches of time, each as its first hop from the frame's, then its length.
 // prettier-ignore
-const TONE_SPANS = [0, 1, 1, 1, 2, 2, -1, 4, -3, 8, -7, 16, -20, 32, 2, 4, 4, 8, 8, 4];
-const RIDGE_SPANS = [0, 1, 1, 1, 2, 2, 4, 3, 7, 5];
-const BAND_SPANS = [0, 3, 3, 6];
-const CLICK_SPANS = [0, 2, 2, 1, 3, 2, 5, 4];
+const SPANS = {
+  tone: [[0, 1], [1, 1], [2, 2], [-1, 4], [-3, 8], [-7, 16], [-20, 32], [2, 4], [4, 8], [8, 4]],
+  ridge: [[0, 1], [1, 1], [2, 2], [4, 3], [7, 5]],
+  band: [[0, 3], [3, 6]],
+  click: [[0, 2], [2, 1], [3, 2], [5, 4]],
+};
 
-export const FEATURE_COUNT =
-  (TONE_SPANS.length +
-    RIDGE_SPANS.length +
-    BAND_SPANS.length +
-    CLICK_SPANS.length) /
-    2 +
-  15;
+export const FEATURE_COUNT = Object.values(SPANS).flat().length + 15;
 
 function meanOf(ring: Float32Array, fromHop: number, count: number): number {
   const mask = RING_MASK;
@@ -64,25 +60,17 @@ function writeFeatures(
   const logarithmic = (power: number): number =>
     1 + log(power / (peak * peak) + 1e-5) / 4;
   let at = 0;
-  for (let i = 0; i < TONE_SPANS.length; i += 2) {
-    features[at++] = linear(
-      toneLevel(levels, hop + TONE_SPANS[i], TONE_SPANS[i + 1]),
-    );
+  function over(
+    spans: number[][],
+    measure: (from: number, hops: number) => number,
+  ): void {
+    for (let i = 0; i < spans.length; i++)
+      features[at++] = measure(hop + spans[i][0], spans[i][1]);
   }
-  for (let i = 0; i < RIDGE_SPANS.length; i += 2) {
-    features[at++] = linear(
-      sqrt(meanOf(ridge, hop + RIDGE_SPANS[i], RIDGE_SPANS[i + 1])),
-    );
-  }
-  for (let i = 0; i < BAND_SPANS.length; i += 2) {
-    features[at++] = linear(
-      sqrt(meanOf(band, hop + BAND_SPANS[i], BAND_SPANS[i + 1])),
-    );
-  }
-  for (let i = 0; i < CLICK_SPANS.length; i += 2) {
-    features[at++] =
-      2 * meanOf(click, hop + CLICK_SPANS[i], CLICK_SPANS[i + 1]) - 1;
-  }
+  over(SPANS.tone, (from, hops) => linear(toneLevel(levels, from, hops)));
+  over(SPANS.ridge, (from, hops) => linear(sqrt(meanOf(ridge, from, hops))));
+  over(SPANS.band, (from, hops) => linear(sqrt(meanOf(band, from, hops))));
+  over(SPANS.click, (from, hops) => 2 * meanOf(click, from, hops) - 1);
   const { power, total } = ring[(hop + 2) & RING_MASK];
   const bin = round(hz / BIN_HZ);
   const off = offset[(hop + 2) & RING_MASK];

@@ -49,7 +49,7 @@ export function traitsOf(
     alone:
       Number(marks[0].gap === PAUSE && (!next || next.marks[0].gap === PAUSE)) /
       size,
-    newFist: Number(fist.count < 2 * marks.length),
+    newFist: Number(letters[index].startsFist),
     unevenLevel: min(3, abs(log(power / median(powers, power)))),
     afterPause: Number(index > 0 && marks[0].gap === PAUSE) / size,
     underOthers,

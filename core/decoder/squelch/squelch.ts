@@ -23,7 +23,11 @@ interface Run {
 }
 
 /** The runs of letters whose scores repay `openingCost`, by a two-state Viterbi search. */
-function runsOf({ letters, scores }: Passage, openingCost: number): Run[] {
+function runsOf(
+  { letters, scores }: Passage,
+  openingCost: number,
+  leniency: number,
+): Run[] {
   // Each state keeps the places at which its best path opened and closed.
   let [shut, open] = [0, -Infinity];
   let [shutPlaces, openPlaces]: number[][] = [[], []];
@@ -36,7 +40,7 @@ function runsOf({ letters, scores }: Passage, openingCost: number): Run[] {
       shut = open - cost;
       shutPlaces = [...openPlaces, index];
     }
-    open += scores[index];
+    open += scores[index] + leniency;
   });
   const places = open > shut ? [...openPlaces, letters.length] : shutPlaces;
   return places.flatMap((from, i) =>
@@ -78,16 +82,24 @@ export function passagesOf(
   sensitivity: number,
   ended: boolean,
 ): Passage[] {
-  const { score, meanOverFloor } = demandsAt(sensitivity);
-  return widened(runsOf(heard, score), heard.letters)
-    .map(({ from, to }) => ({
-      letters: heard.letters.slice(from, to),
-      scores: heard.scores.slice(from, to),
-    }))
-    .filter(
-      ({ letters }) =>
-        sum(letters.map(({ marks }) => marks.length)) >= LEAST_MARKS &&
-        meanOf(letters, 'power') >= meanOverFloor * meanOf(letters, 'floor') &&
-        !isBeeper(letters, ended),
-    );
+  const { score, leniency, meanOverFloor } = demandsAt(sensitivity);
+  const isMorse = (letters: readonly Letter[], over: boolean): boolean =>
+    sum(letters.map(({ marks }) => marks.length)) >= LEAST_MARKS &&
+    meanOf(letters, 'power') >= meanOverFloor * meanOf(letters, 'floor') &&
+    !isBeeper(letters, over);
+  return widened(runsOf(heard, score, leniency), heard.letters).flatMap(
+    ({ from, to }) => {
+      const run = heard.letters.slice(from, to);
+      // What came first in another rhythm must not ride in on the Morse that follows.
+      const change = run.findIndex(
+        (letter, index) => index > 0 && letter.startsFist,
+      );
+      const first =
+        change > 0 && !isMorse(run.slice(0, change), true) ? change : 0;
+      const letters = run.slice(first);
+      return isMorse(letters, ended)
+        ? [{ letters, scores: heard.scores.slice(from + first, to) }]
+        : [];
+    },
+  );
 }

@@ -16,17 +16,21 @@ export interface Fist {
   readonly kindsMet: number;
 }
 
-// How people send. `dots` has the five lengths. The rest are spreads, as
-// shares: of each length's own mean, of all gaps together, of the two long gaps
-// together, of the weight that adds to each mark what it takes from each gap,
-// and of one length from the next.
+// How people send. `dots` has the five lengths. The rest are spreads, as shares:
+//   own      of each length's mean by itself
+//   gaps     of the means of all gaps together
+//   spacing  of those of the two long gaps together
+//   weight   of what is added to each mark and taken from each gap
+//   jitter   of one length from the next, until the sender's own is learnt
+//   slack    of one long gap from the next, on top of the jitter
 // prettier-ignore
 const STYLES = [
-  { name: 'machine', share: 0.5, dots: [1, 3, 1, 3, 7], own: 0.03, gaps: 0, spacing: 0.03, weight: 0.09, jitter: 0.03 },
-  { name: 'Farnsworth', share: 0.12, dots: [1, 3, 1, 12, 28], own: 0.04, gaps: 0, spacing: 0.8, weight: 0.09, jitter: 0.03 },
-  { name: 'hand', share: 0.28, dots: [1, 3.1, 1, 3.6, 8.8], own: 0.13, gaps: 0.05, spacing: 0.25, weight: 0.14, jitter: 0.13 },
-  { name: 'tight', share: 0.05, dots: [1, 3.2, 1, 2.1, 4.7], own: 0.1, gaps: 0.05, spacing: 0.08, weight: 0.14, jitter: 0.09 },
-  { name: 'tapped', share: 0.05, dots: [1, 4.2, 2.3, 7.5, 19], own: 0.13, gaps: 0.2, spacing: 0.15, weight: 0.14, jitter: 0.13 },
+  { name: 'machine',    share: 0.42, dots: [1, 3, 1, 3, 7],        own: 0.03, gaps: 0,    spacing: 0.03, weight: 0.09, jitter: 0.03, slack: 0 },
+  { name: 'Farnsworth', share: 0.12, dots: [1, 3, 1, 12, 28],      own: 0.04, gaps: 0,    spacing: 0.8,  weight: 0.09, jitter: 0.03, slack: 0 },
+  { name: 'paddles',    share: 0.1,  dots: [1, 3, 1, 3.3, 7.5],    own: 0.06, gaps: 0,    spacing: 0.25, weight: 0.12, jitter: 0.03, slack: 0.2 },
+  { name: 'hand',       share: 0.26, dots: [1, 3.1, 1, 3.6, 8.8],  own: 0.13, gaps: 0.05, spacing: 0.28, weight: 0.14, jitter: 0.13, slack: 0.1 },
+  { name: 'tight',      share: 0.05, dots: [1, 3.2, 1, 2.1, 4.7],  own: 0.1,  gaps: 0.05, spacing: 0.08, weight: 0.14, jitter: 0.09, slack: 0.05 },
+  { name: 'tapped',     share: 0.05, dots: [1, 4.2, 2.3, 7.5, 19], own: 0.13, gaps: 0.2,  spacing: 0.15, weight: 0.14, jitter: 0.13, slack: 0.1 },
 ];
 
 /** Lengths follow Student's t, so one wild length misleads little. */
@@ -93,9 +97,12 @@ function varianceOf(
   ms: number,
   blurMs: number,
 ): number {
+  const slack = kind > GAP ? STYLES[fist.style].slack : 0;
   const usualMs = lengthMs(fist, kind);
   const blur = (blurMs * blurMs) / (usualMs * Math.max(ms, usualMs));
-  return fist.covariance[kind * (KINDS + 1)] + fist.unevenness + blur;
+  return (
+    fist.covariance[kind * (KINDS + 1)] + fist.unevenness + slack * slack + blur
+  );
 }
 
 /** In nats, how unlikely `ms` is for a length of that kind. */

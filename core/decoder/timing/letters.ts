@@ -10,6 +10,8 @@ export interface Letter {
   readonly marks: readonly Mark[];
   readonly pattern: string;
   readonly startsWord: boolean;
+  /** It is the first of another sender, or at another speed. */
+  readonly startsFist: boolean;
   readonly startMs: number;
   readonly endMs: number;
   readonly keyDownMs: number;
@@ -76,6 +78,7 @@ function letterEndingOn(last: Mark): Letter {
     marks,
     pattern: marks.map(({ dash }) => (dash ? '-' : '.')).join(''),
     startsWord: marks[0].gap > LETTER_GAP,
+    startsFist: last.fist.count < 2 * marks.length,
     startMs: marks[0].start.ms,
     endMs: last.end.ms,
     keyDownMs,

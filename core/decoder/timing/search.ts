@@ -23,7 +23,7 @@ import {
 } from './paths';
 
 /** This many paths are kept, while they are within this many nats of the best. */
-const BEAM = { width: 24, nats: 14 };
+const BEAM = { width: 32, nats: 14 };
 /** The detector's odds have already paid this much for there being a mark. */
 const MARK_REFUND = 1.5;
 /** What it costs to take the next mark for another sender's, or another speed. */

@@ -40,6 +40,7 @@ it.each<[string, Sender]>([
   ['2.5 WPM', { wpm: 2.5 }],
   ['40 WPM', { wpm: 40 }],
   ['Farnsworth at 25 over 4', { wpm: 25, overallWpm: 4 }],
+  ['paddles, with gaps timed by hand', { wpm: 22, hand: { slack: 0.15 } }],
   ['a change of speed', { wpm: [8, 22] }],
   [
     'short taps with long gaps',

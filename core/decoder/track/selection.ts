@@ -17,9 +17,9 @@ const LEAD_HOPS = 600 / HOP_MS;
 const TUNING_HOPS = 400 / HOP_MS;
 /** A channel gets this long to prove itself, and is closed after that much quiet. */
 const TRIAL_HOPS = 1500 / HOP_MS;
-const QUIET_HOPS = { sender: 30_000 / HOP_MS, other: 9000 / HOP_MS };
-/** Looking back may cost 0.4 of a channel, and this much at once. */
-const BUDGET = { perHop: 0.4, most: 12_000 / HOP_MS };
+const QUIET_HOPS = { hopeful: 20_000 / HOP_MS, other: 3000 / HOP_MS };
+/** Looking back is rationed beyond the first second, so that a din costs little. */
+const BUDGET = { free: 1000 / HOP_MS, perHop: 0.15, most: 12_000 / HOP_MS };
 /** Beside a sender, a tone is worth a channel from this share of its amplitude, or twice that while it sends. */
 const RIVAL_SHARE = 0.4;
 
@@ -42,6 +42,25 @@ function isSender({ channel }: Slot<Tuned>): boolean {
 
 function binsFrom({ channel }: Slot<Tuned>, hz: number): number {
   return Math.abs(channel.tracker.hz - hz) / BIN_HZ;
+}
+
+/** The slots that still earn their cost, best first. */
+function worthKeeping<Kept extends Slot<Tuned>>(
+  slots: Kept[],
+  hops: number,
+): Kept[] {
+  const isAwake = ({ channel, heardHop }: Kept): boolean =>
+    hops - heardHop < QUIET_HOPS[channel.merit > 0 ? 'hopeful' : 'other'];
+  const awake = slots.filter(isAwake);
+  const [best, other] = awake.sort((a, b) => b.channel.merit - a.channel.merit);
+  if (!other) return awake;
+  if (binsFrom(best, other.channel.tracker.hz) < 0.5) {
+    // Of two that have met on one tone, the older came over from another pitch.
+    return [isSender(other) && other.openedHop > best.openedHop ? other : best];
+  }
+  const failed =
+    other.channel.merit <= 0 && hops - other.openedHop > 2 * TRIAL_HOPS;
+  return failed && isSender(best) ? [best] : awake;
 }
 
 function blockPower({ ring }: Spectrogram, bin: number, end: number): number {
@@ -95,8 +114,10 @@ export function createSelection<Channel extends Tuned>(
       tracker.follow(hop);
     const others = slots.filter((slot) => slot !== replaced);
     if (others.some((slot) => binsFrom(slot, tracker.hz) < 1)) return;
-    const fromHop = onsetOf(spectra, bin);
-    budget -= hops - fromHop;
+    const affordable =
+      HOPS_PER_BLOCK * Math.floor((BUDGET.free + budget) / HOPS_PER_BLOCK);
+    const fromHop = Math.max(onsetOf(spectra, bin), hops - affordable);
+    budget -= Math.max(0, hops - fromHop - BUDGET.free);
     slots = [
       ...others,
       { channel: open(tracker, fromHop), openedHop: hops, heardHop: hops },
@@ -128,31 +149,11 @@ export function createSelection<Channel extends Tuned>(
     const { hops } = spectra;
     const candidates = findCandidates();
     budget = Math.min(BUDGET.most, budget + BUDGET.perHop * HOPS_PER_BLOCK);
-    slots = slots
-      .filter(
-        (slot) =>
-          hops - slot.heardHop <
-          QUIET_HOPS[isSender(slot) ? 'sender' : 'other'],
-      )
-      .sort((a, b) => b.channel.merit - a.channel.merit);
-    const [best, other] = slots;
-    if (other && binsFrom(best, other.channel.tracker.hz) < 0.5) {
-      // Of two that have met on one tone, the older came over from another pitch.
-      slots = [
-        isSender(other) && other.openedHop > best.openedHop ? other : best,
-      ];
-    } else if (
-      other &&
-      isSender(best) &&
-      other.channel.merit <= 0 &&
-      hops - other.openedHop > 2 * TRIAL_HOPS
-    ) {
-      slots = [best];
-    }
+    slots = worthKeeping(slots, hops);
     for (const owner of candidates.map(ownerOf)) {
       if (owner) owner.heardHop = hops;
     }
-    const bin = budget > 0 ? candidates.find(wantsChannel) : undefined;
+    const bin = candidates.find(wantsChannel);
     if (bin !== undefined) {
       const replaced = ownerOf(bin) ?? slots.at(MOST_CHANNELS - 1);
       if (!replaced || givesWay(replaced, bin)) audition(bin, replaced);
