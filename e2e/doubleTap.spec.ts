@@ -1,7 +1,7 @@
 import { startWalk, WALKS } from './support/doubleTapWalks';
 import { fingerOnKey } from './support/finger';
 import { expect, openApp, test } from './support/fixtures';
-import { doubleTap } from './support/taps';
+import { doubleTap, tapAnew } from './support/taps';
 
 test('a double tap acts once in Settings, on a message and in Chart', async ({
   page,
@@ -22,7 +22,7 @@ test('a pad key and a switch take both taps', async ({ page }) => {
   await doubleTap(farnsworth, 80);
   await expect(farnsworth).not.toBeChecked();
   await page.getByTestId('tab-learn').dispatchEvent('click');
-  await page.getByTestId('start-words').tap();
+  await tapAnew(page.getByTestId('start-words'));
   await doubleTap(page.getByTestId('answer-K'), 80);
   await expect(page.getByTestId('typed')).toContainText('KK');
 });
