@@ -5,8 +5,9 @@ import { changeSettings } from '@/store/saved';
 import { device, keySounds, runningContexts } from '@/test/audioApi';
 import { key, launch, openTab, tap, touch, wait } from '@/test/phone';
 
-jest.mock('react-native-audio-api', () =>
-  jest.requireActual('@/test/audioApi'),
+jest.mock(
+  'react-native-audio-api',
+  () => jest.requireActual('@/test/audioApi').audioApi,
 );
 jest.mock('@/services/tones', () => ({
   tones: { ...jest.requireActual('@/services/tones').tones, reset() {} },

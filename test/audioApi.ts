@@ -13,7 +13,7 @@ const param = () => ({
 });
 const node = (more) => ({ connect() {}, start() {}, ...more });
 
-export class AudioContext {
+class AudioContext {
   currentTime = 1;
   sampleRate = 48_000;
   hasStream = !device.busy;
@@ -55,12 +55,14 @@ export class AudioContext {
   }
 }
 
-export const AudioManager = {
+const AudioManager = {
   disableSessionManagement: jest.fn(),
   observeAudioInterruptions: (focus) =>
     void (device.hasFocus = focus !== false),
   addSystemEventListener: jest.fn(),
 };
+
+export const audioApi = { AudioContext, AudioManager };
 
 export const runningContexts = () =>
   device.contexts.filter(({ state }) => state === 'running');

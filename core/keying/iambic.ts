@@ -23,7 +23,7 @@ export interface PaddleEvent {
   readonly atMs: number;
 }
 
-export interface Iambic extends PaddleSetup {
+interface Iambic extends PaddleSetup {
   /** When each paddle was let go. Null while it is held. */
   readonly releasedAtMs: Readonly<Record<MorseMark, number | null>>;
   /** The paddles tapped since their last element began, oldest first. */
@@ -32,7 +32,7 @@ export interface Iambic extends PaddleSetup {
   readonly element: Element | null;
 }
 
-export interface IambicStep {
+interface IambicStep {
   readonly iambic: Iambic;
   readonly begun: readonly Element[];
 }

@@ -18,7 +18,7 @@ interface Setup extends PaddleSetup {
 }
 
 /** The straight key, the paddles and the buttons, joined to the outputs. */
-export interface Instrument extends Contacts {
+interface Instrument extends Contacts {
   mark(mark: MorseMark): void;
 }
 

@@ -12,7 +12,7 @@ import { endOf } from '@/core/morse/timing';
 /** Sound is queued this far ahead, so that a stalled thread leaves it even. */
 const AHEAD_MS = 500;
 
-export interface PaddleSink {
+interface PaddleSink {
   /** Queues an element's tone, and returns what withdraws it. */
   sound(element: Element): () => void;
   /** An element has begun, and lasts this much longer. */
@@ -20,7 +20,7 @@ export interface PaddleSink {
   send(event: KeyEvent): void;
 }
 
-export interface PaddleSender {
+interface PaddleSender {
   move(event: PaddleEvent): void;
   /** Lets go of both paddles, and voids the element in progress. */
   cancel(): void;

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { AppState, Platform } from 'react-native';
 
 import { paceAt, textSpans } from '@/core/morse/timing';
-import { AudioManager, keySounds, runningContexts } from '@/test/audioApi';
+import { audioApi, keySounds, runningContexts } from '@/test/audioApi';
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
@@ -25,11 +25,13 @@ jest.mock('expo-audio', () => ({
   }),
 }));
 
-jest.mock('react-native-audio-api', () =>
-  jest.requireActual('@/test/audioApi'),
+jest.mock(
+  'react-native-audio-api',
+  () => jest.requireActual('@/test/audioApi').audioApi,
 );
 
 const { tones } = jest.requireActual('@/services/tones');
+const { AudioManager } = audioApi;
 const SOUND = { toneStyle: 'sine', frequencyHz: 600, volume: 0.5 };
 const SOS = textSpans('SOS', paceAt(20));
 const players = () => createAudioPlayer.mock.results.map(({ value }) => value);
