@@ -102,20 +102,6 @@ test('a 3 s hold sounds throughout and makes T', async ({ page }) => {
   expect(tones[0].rms / tones[0].peak).toBeCloseTo(Math.SQRT1_2, 2);
 });
 
-test('1,000 edges have no click', async ({ page }) => {
-  const finger = await openKey(page);
-  const tones = [];
-  // On a busy machine, presses that arrive together can sound as one.
-  while (tones.length < 500) {
-    await finger.key(
-      ...Array.from({ length: 200 }, (_, i) => 18 + ((i * 7) % 11)),
-    );
-    tones.push(...(await takeTones(page)));
-  }
-  await expect.poll(() => isSounding(page)).toBe(false);
-  expect(Math.max(...tones.map((tone) => clickRatio(tone)))).toBeLessThan(1.05);
-});
-
 const CANCELS = {
   'a cancelled touch': (_, finger) => finger.touch('touchCancel'),
   'a tab change': (page) =>

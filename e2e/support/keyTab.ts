@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { fingerOnKey } from './finger';
-import { openApp } from './fixtures';
+import { button, expect, openApp } from './fixtures';
 
 export const keyedText = (page: Page) => page.getByTestId('keyed-text');
 
@@ -12,6 +12,15 @@ export async function openKey(page: Page) {
     'ear.recordsKey && ear.engines[0].currentTime > 0.1',
   );
   return fingerOnKey(page);
+}
+
+export async function openPaddles(page: Page, wpm = 15, mode = 'A') {
+  await openKey(page);
+  await button(page, 'Paddles').tap();
+  for (let at = 15; at < wpm; at++)
+    await button(page, 'Faster').dispatchEvent('click');
+  if (mode === 'B') await button(page, /Iambic mode A/).tap();
+  await expect(page.getByText(`${wpm} WPM`, { exact: true })).toBeVisible();
 }
 
 /** Blocks the main thread again and again, with `freeMs` between, during `act`. */
