@@ -40,6 +40,16 @@ function changeOf({ sumRe, sumIm }: Levels, hop: number): number {
   return re * re + im * im;
 }
 
+// Both scales run from about -1 to 1. Edges show best on the first, and faint
+// things on the second.
+function linear(amplitude: number): number {
+  return Math.min(3, 2 * amplitude - 1);
+}
+
+function logarithmic(power: number): number {
+  return 1 + Math.log(power + 1e-5) / 4;
+}
+
 /**
  * Describes the frame that starts at `hop` to the key detector. All is measured
  * against the tone's recent peak, so loudness itself makes no difference.
@@ -51,49 +61,39 @@ function writeFeatures(
   levels: Levels,
   hop: number,
 ): void {
-  const { abs, log, min, round, sqrt } = Math;
+  const { abs, round, sqrt } = Math;
   const { ridge, band, splash, click, release, offset } = levels;
-  // Both scales run from about -1 to 1. Edges show best on the first, and faint
-  // things on the second.
-  const linear = (amplitude: number): number =>
-    min(3, (2 * amplitude) / peak - 1);
-  const logarithmic = (power: number): number =>
-    1 + log(power / (peak * peak) + 1e-5) / 4;
-  let at = 0;
-  function over(
-    spans: number[][],
-    measure: (from: number, hops: number) => number,
-  ): void {
-    for (let i = 0; i < spans.length; i++)
-      features[at++] = measure(hop + spans[i][0], spans[i][1]);
-  }
-  over(SPANS.tone, (from, hops) => linear(toneLevel(levels, from, hops)));
-  over(SPANS.ridge, (from, hops) => linear(sqrt(meanOf(ridge, from, hops))));
-  over(SPANS.band, (from, hops) => linear(sqrt(meanOf(band, from, hops))));
-  over(SPANS.click, (from, hops) => 2 * meanOf(click, from, hops) - 1);
-  const { power, total } = ring[(hop + 2) & RING_MASK];
+  const next = (hop + 2) & RING_MASK;
+  const { power, total } = ring[next];
   const bin = round(hz / BIN_HZ);
-  const off = offset[(hop + 2) & RING_MASK];
-  const ridgeBin = round(hz / BIN_HZ + off);
-  features[at++] = logarithmic(toneLevel(levels, hop, 2) ** 2);
-  features[at++] = logarithmic(meanOf(ridge, hop + 2, 2));
-  features[at++] = logarithmic(meanOf(ridge, hop + 10, 2));
-  features[at++] = logarithmic(changeOf(levels, hop + 2));
-  features[at++] = logarithmic(changeOf(levels, hop + 7));
-  features[at++] = logarithmic(
+  const ridgeBin = round(hz / BIN_HZ + offset[next]);
+  const powers = [
+    toneLevel(levels, hop, 2) ** 2,
+    meanOf(ridge, hop + 2, 2),
+    meanOf(ridge, hop + 10, 2),
+    changeOf(levels, hop + 2),
+    changeOf(levels, hop + 7),
     powerOf(power, gains, ridgeBin - 6, ridgeBin - 3),
-  );
-  features[at++] = logarithmic(
     powerOf(power, gains, ridgeBin + 3, ridgeBin + 6),
-  );
-  features[at++] = logarithmic(abs(total - ridge[(hop + 2) & RING_MASK]));
-  features[at++] = logarithmic(meanOf(splash, hop + 1, 2));
+    abs(total - ridge[next]),
+    meanOf(splash, hop + 1, 2),
+  ];
+  let at = 0;
+  for (const span of SPANS.tone)
+    features[at++] = linear(toneLevel(levels, hop + span[0], span[1]) / peak);
+  for (const span of SPANS.ridge)
+    features[at++] = linear(sqrt(meanOf(ridge, hop + span[0], span[1])) / peak);
+  for (const span of SPANS.band)
+    features[at++] = linear(sqrt(meanOf(band, hop + span[0], span[1])) / peak);
+  for (const span of SPANS.click)
+    features[at++] = linear(meanOf(click, hop + span[0], span[1]));
+  for (const value of powers) features[at++] = logarithmic(value / peak ** 2);
   features[at++] = 3 * meanOf(release, hop + 1, 2);
   features[at++] = 8 * meanOf(release, hop + 3, 8);
-  features[at++] = logarithmic(noise[bin]);
-  features[at++] = logarithmic(floors[bin]);
-  features[at++] = sqrt(abs(off)) - 1;
-  features[at] = sqrt(abs(off - offset[hop & RING_MASK])) - 1;
+  features[at++] = logarithmic(noise[bin] / peak ** 2);
+  features[at++] = logarithmic(floors[bin] / peak ** 2);
+  features[at++] = sqrt(abs(offset[next])) - 1;
+  features[at] = sqrt(abs(offset[next] - offset[hop & RING_MASK])) - 1;
 }
 
 /** The detector gives the log odds of key-down for each hop, then of there being a sender. */

@@ -5,22 +5,20 @@ import {
   RING_HOPS,
   RING_MASK,
   type Spectrogram,
-  type Spectrum,
 } from '../dsp/spectrogram';
-import { TINY } from '../math';
 import { LOWEST_BIN } from '../track/candidates';
 import { RADIANS_PER_HZ, reachOf, type PitchTracker } from '../track/tracker';
+
+import { createClicks, splashOf, type Clicks } from './clicks';
 
 /** Makes up what a tone between two bins loses under a Hann window. */
 const SCALLOP_GAIN = 0.71;
 /** Against one bin's noise: that of two hops added in phase, and the ridge's peaks. */
 const FRAME_NOISE = 0.6;
 const RIDGE_NOISE = 10;
-/** A click's power fades from memory in a second. The least are shares of it and of the tone's. */
-const CLICK = { kept: 0.985, least: 0.2, ofPeak: 0.01 };
 
 /** What was measured round one pitch: a ring for each measure, by hop. */
-export interface Levels {
+export interface Levels extends Clicks {
   /** The running sum of the tone, mixed down to 0 Hz. */
   readonly sumRe: Float64Array;
   readonly sumIm: Float64Array;
@@ -31,10 +29,6 @@ export interface Levels {
   readonly band: Float32Array;
   /** The power that a key's click throws beside the pitch. */
   readonly splash: Float32Array;
-  /** The splash's amplitude against that of recent clicks. */
-  readonly click: Float32Array;
-  /** Up to 1 at a click that undoes what the last did to the tone: a release. */
-  readonly release: Float32Array;
   /** The power that the meter shows, and the floor of the noise in its band. */
   readonly metered: Float32Array;
   readonly floor: Float32Array;
@@ -69,31 +63,6 @@ export function powerOf(
   return total / HANN_SPREAD;
 }
 
-/**
- * What is left beside `bin` once a steady tone is cancelled with the hop before.
- * Echo can cancel a tone or outlast it, but its clicks still come on time.
- */
-function splashOf(
-  { re, im }: Spectrum,
-  { re: lastRe, im: lastIm }: Spectrum,
-  gains: Float32Array,
-  bin: number,
-  cos: number,
-  sin: number,
-): number {
-  let total = 0;
-  for (let at = bin > 6 ? bin - 5 : 2; at <= bin + 5; at++) {
-    const weight = (at - bin) * (at - bin);
-    if (weight < 4) continue;
-    const lastX = lastRe[at];
-    const lastY = lastIm[at];
-    const x = re[at] - lastX * cos + lastY * sin;
-    const y = im[at] - lastX * sin - lastY * cos;
-    total += weight * gains[at] * (x * x + y * y);
-  }
-  return total;
-}
-
 export function createLevels(
   { ring, noise }: Spectrogram,
   tracker: PitchTracker,
@@ -104,8 +73,7 @@ export function createLevels(
   const offset = new Float32Array(RING_HOPS);
   const band = new Float32Array(RING_HOPS);
   const splash = new Float32Array(RING_HOPS);
-  const click = new Float32Array(RING_HOPS);
-  const release = new Float32Array(RING_HOPS);
+  const { click, release, addClick } = createClicks(splash, sumRe, sumIm);
   const metered = new Float32Array(RING_HOPS);
   const floor = new Float32Array(RING_HOPS);
   const levels = {
@@ -122,29 +90,6 @@ export function createLevels(
     add,
   };
   let phase = 0;
-  let [clickPower, stepRe, stepIm] = [0, 0, 0];
-
-  function addClick(hop: number): void {
-    const at = (back: number): number => (hop - back) & RING_MASK;
-    const power = splash[at(0)];
-    const last = splash[at(1)];
-    clickPower = Math.max(
-      power,
-      CLICK.kept * clickPower,
-      CLICK.ofPeak * tracker.peak ** 2,
-    );
-    click[at(0)] = Math.sqrt(power / clickPower);
-    release[at(1)] = 0;
-    if (last < CLICK.least * clickPower || last < power || last < splash[at(2)])
-      return;
-    const re = sumRe[at(0)] - sumRe[at(1)] - sumRe[at(3)] + sumRe[at(4)];
-    const im = sumIm[at(0)] - sumIm[at(1)] - sumIm[at(3)] + sumIm[at(4)];
-    release[at(1)] =
-      (-2 * (re * stepRe + im * stepIm)) /
-      (re * re + im * im + stepRe * stepRe + stepIm * stepIm + TINY);
-    stepRe = re;
-    stepIm = im;
-  }
 
   function add(hop: number): void {
     const { cos, sin } = Math;
@@ -176,7 +121,7 @@ export function createLevels(
       cos(turn),
       sin(turn),
     );
-    addClick(hop);
+    addClick(hop, tracker.peak);
     metered[at] = Math.max(
       toneLevel(levels, hop - 1, 2) ** 2,
       ridge[at] - RIDGE_NOISE * noise[ridgeBin],
