@@ -9,7 +9,7 @@ import { passes } from './scoring';
 
 const PASSES_BEFORE_FASTER = 2;
 
-export type SpeedSetting = 'wordsSpeed' | 'practiceSpeed';
+type SpeedSetting = 'wordsSpeed' | 'practiceSpeed';
 
 /** The setting that holds a plan's speed. Null where that is the tier's. */
 export function speedSettingOf({ kind, picked }: Plan): SpeedSetting | null {

@@ -15,9 +15,9 @@ const HELD = { share: 0.3, overNoise: 30, fromMs: 2500 };
 /** Beeps have this score. Morse would have shown itself in this time. */
 const BEEPS = { score: 2, forMs: 4500 };
 
-export type Advised = Pick<Reading, 'advice' | 'advisedSensitivity'>;
+type Advised = Pick<Reading, 'advice' | 'advisedSensitivity'>;
 
-export const NO_ADVICE: Advised = { advice: null, advisedSensitivity: null };
+const NO_ADVICE: Advised = { advice: null, advisedSensitivity: null };
 
 function marksIn(chosen: readonly Chosen[]): number {
   return sum(chosen.map(({ letter }) => letter.marks.length));

@@ -46,7 +46,7 @@ export function createChannel(
   knownDotMs?: number,
 ): Channel {
   let detector = createKeyDetector(spectra, tracker, fromHop);
-  let search = createTimingSearch(knownDotMs);
+  let search = createTimingSearch(detector.evidenceOf, knownDotMs);
   const rereadHop = watchOpening(spectra);
   const heard: Passage = { letters: [], scores: [] };
   let closed = false;
@@ -73,7 +73,7 @@ export function createChannel(
     const hop = rereadHop(channel);
     if (hop !== null) {
       detector = detector.rewound(hop);
-      search = createTimingSearch(knownDotMs);
+      search = createTimingSearch(detector.evidenceOf, knownDotMs);
       channel.levels = detector.levels;
     }
     detector.advance().forEach(search.add);

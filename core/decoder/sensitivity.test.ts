@@ -1,3 +1,4 @@
+import { chanceFrom } from '@/bench/decoder/chance';
 import { inRoom, record } from '@/bench/decoder/recording';
 import { decode, stream, type Sound } from '@/scripts/decodeSound';
 
@@ -38,11 +39,19 @@ describe('the sensitivity', () => {
   it.each([
     [-4, 1, 4],
     [-9, 3, 5],
-    [-12.5, 6, 10],
+    [-12.5, 5, 10],
   ])('misses a tone of %d dB at %d, and reads it at %d', (snrDb, low, high) => {
     const sound = record({ text: 'CQ CQ', wpm: 8, snrDb });
     expect(decode(sound, low).text).toBe('');
     expect(decode(sound, high).text).toBe('CQ CQ');
+  });
+
+  it('loses no whole message at -10 dB by default', () => {
+    for (let seed = 1; seed <= 20; seed++) {
+      const take = { text: 'AT OVER 73 OVER', wpm: 22, snrDb: -10 };
+      const { text } = decode(record(take, chanceFrom(seed)));
+      expect(text.length).toBeGreaterThan(10);
+    }
   });
 
   it('keeps what was read when it is lowered', () => {

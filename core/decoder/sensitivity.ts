@@ -6,11 +6,11 @@ const LEAST_SENSITIVE_DB = 24;
 const DB_PER_STEP = 2;
 
 // For each step, the Morse score that opens the squelch, and the mean level that
-// a tone needs over the floor. Up to the default that level is 1 dB over the
+// a tone needs over the floor. Up to the default that level is just over the
 // line. Beyond it the line is down among the peaks of the noise, whose own mean
 // is 9.8 dB, so the steps share out the little that can still be read.
 const SCORES = [4, 4, 4, 4, 4, 3.3, 2.6, 1.9, 1.2, 0.5];
-const MEANS_DB = [25, 23, 21, 19, 17, 16.6, 16.1, 15.6, 15, 10];
+const MEANS_DB = [24.4, 22.4, 20.4, 18.4, 16.4, 16, 15.6, 15.2, 14.8, 10];
 const LENIENCY_PER_STEP = 0.3;
 
 /** What sound must have to be printed. Levels are powers, over the floor's. */

@@ -19,7 +19,7 @@ const READABLE = { score: -4, misfitPerMark: 0.5 };
 const SPACE: Copied = { sign: ' ', unsure: false };
 
 /** What has been copied down. */
-export interface Copy {
+interface Copy {
   readonly lines: readonly Line[];
   readonly text: string;
   readonly symbols: readonly CodeElement[];

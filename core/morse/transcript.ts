@@ -4,7 +4,7 @@ import { tokenOf, type MorseMark } from './table';
 /** A dot, a dash, the end of a letter or the end of a word. */
 export type CodeElement = MorseMark | ' ' | '/';
 
-export interface Transcript {
+interface Transcript {
   readonly signs: readonly Sign[];
   /** The marks of the letter that no gap has closed yet. */
   readonly open: string;

@@ -25,7 +25,7 @@ export interface Situation {
 }
 
 /** The characters whose latest attempt was a miss, the earliest first. */
-export function stillMissed(attempts: readonly Attempt[]): Token[] {
+function stillMissed(attempts: readonly Attempt[]): Token[] {
   const asked = attempts.map(({ token }) => token);
   return asked.filter(
     (token, index) =>

@@ -9,10 +9,12 @@ import WEIGHTS from '../weights.json';
 import { createEdgeFinder, type Edge, type Totals } from './edges';
 import { createFeatureSource } from './features';
 import type { Levels } from './levels';
+import { createMatchedFilter, type MarkEvidence } from './matchedFilter';
 import { networksOf, type Network } from './network';
 
-export interface KeyDetector {
+interface KeyDetector {
   readonly levels: Levels;
+  readonly evidenceOf: MarkEvidence;
   /** The edges in the spectra that came since the last call. */
   advance(): Edge[];
   totals(): Totals;
@@ -32,6 +34,7 @@ export function createKeyDetector(
   const { levels, writeNext } = createFeatureSource(spectra, tracker, fromHop);
   const { values, outputs, step } = network;
   const { add, totals } = createEdgeFinder(fromHop);
+  const { learn, evidenceOf } = createMatchedFilter(levels);
   let hop = fromHop;
 
   function advance(): Edge[] {
@@ -39,6 +42,7 @@ export function createKeyDetector(
     while (writeNext(values)) {
       step();
       for (let i = 0; i < HOPS_PER_FRAME; i++) {
+        learn(hop, outputs[i] > 0);
         const at = hop++ & RING_MASK;
         const edge = add(
           outputs[i],
@@ -54,6 +58,7 @@ export function createKeyDetector(
 
   return {
     levels,
+    evidenceOf,
     advance,
     totals,
     rewound: (start) => createKeyDetector(spectra, tracker, start, network),

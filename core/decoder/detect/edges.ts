@@ -24,7 +24,7 @@ export interface Edge extends Totals {
   readonly headroom: number;
 }
 
-export interface EdgeFinder {
+interface EdgeFinder {
   /** Every edge up to here has been found. */
   totals(): Totals;
   add(
@@ -44,7 +44,7 @@ const NEWS = { first: 1.2, kept: 0.8, least: 0.25 };
 /** An edge is judged by this many hops on either side. */
 const SIDE = 3;
 /** The doubt that a perfect edge leaves in its hops, and what more of it means. */
-const BLUR = { leastDoubt: 0.4, leastMs: 3, msPerDoubt: 18 };
+const BLUR = { leastDoubt: 0.4, leastMs: 3, msPerDoubt: 20 };
 
 function blurOf(window: Float32Array): number {
   const doubt = window.reduce(

@@ -60,7 +60,7 @@ export function traitsOf(
 const FITTED = Object.entries(WEIGHTS.morseScore);
 
 /** The log odds that a letter was sent as Morse. */
-export function morseScore(letters: readonly Letter[], index: number): number {
+function morseScore(letters: readonly Letter[], index: number): number {
   const traits = traitsOf(letters, index);
   return FITTED.reduce(
     (total, entry) => total + entry[1] * traits[entry[0]],

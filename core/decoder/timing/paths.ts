@@ -43,7 +43,7 @@ export interface Path {
 }
 
 /** A way for a path to take an edge: the time since its last was of this kind. */
-export interface Step {
+interface Step {
   readonly kind: number;
   readonly cost: number;
 }

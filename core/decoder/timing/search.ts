@@ -1,6 +1,7 @@
 import { dotMsAt } from '@/core/morse/timing';
 
 import type { Edge, Totals } from '../detect/edges';
+import type { MarkEvidence } from '../detect/matchedFilter';
 
 import { endCost } from './codeTree';
 import {
@@ -37,7 +38,7 @@ const AMBIGUITY_COST = 4;
 /** Enough for the longest opening that the squelch holds back. */
 const MARKS_KEPT = 100;
 
-export interface TimingSearch {
+interface TimingSearch {
   add(edge: Edge): void;
   /** The likeliest reading, given no edge since the last up to `now`. */
   best(now: Totals): Path | undefined;
@@ -47,11 +48,6 @@ export interface TimingSearch {
 interface Offer {
   readonly rank: number;
   build(): Path;
-}
-
-/** A path's cost with the evidence of the sound up to `now`. */
-function costAt({ cost, edge }: Path, now: Totals): number {
-  return edge.down ? cost - MARK_REFUND - (now.evidence - edge.evidence) : cost;
 }
 
 /** What a path that has not moved by `now` is already sure to pay when it does. */
@@ -112,13 +108,21 @@ function forgetOldMarks({ last }: Path): void {
  * mean. Each path learns the sender's fist as it goes, so a wrong first guess
  * at the speed just loses to a better one.
  */
-export function createTimingSearch(knownDotMs?: number): TimingSearch {
+export function createTimingSearch(
+  evidenceOf: MarkEvidence,
+  knownDotMs?: number,
+): TimingSearch {
   const firstFists = [
     ...STRANGERS,
     ...(knownDotMs ? unknownFists(knownDotMs, KNOWN_SPEED_SPREAD) : []),
   ];
   let paths: Path[] = [];
   let edges = 0;
+
+  /** A path's cost with the evidence of the sound up to `now`. */
+  function costAt({ cost, edge }: Path, now: Totals): number {
+    return edge.down ? cost - MARK_REFUND - evidenceOf(edge, now) : cost;
+  }
 
   function ambiguityCost({ fist }: Path): number {
     if (knowsBothMarks(fist)) return 0;

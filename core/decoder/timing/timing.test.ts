@@ -9,7 +9,9 @@ import { createTimingSearch } from './search';
 
 /** Reads edges of which the detector was sure. */
 function read(sent: string, sender: Sender) {
-  const search = createTimingSearch();
+  const search = createTimingSearch(
+    (start, end) => end.evidence - start.evidence,
+  );
   const totals = {
     ms: 0,
     logOdds: 0,

@@ -18,7 +18,7 @@ const STEADY_SPREAD = 2.5;
 /** A peak is forgotten in about 1.5 s. */
 const KEPT_PER_BLOCK = 0.93;
 /** One block of a clear tone reaches this, or several of a faint one. */
-const LEAST_SALIENCE = 1.3;
+const LEAST_SALIENCE = 1.8;
 
 function meanPower({ ring, hops }: Spectrogram, mean: Float32Array): void {
   const [bins, share] = [BINS, 1 / HOPS_PER_BLOCK];

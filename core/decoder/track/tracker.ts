@@ -24,7 +24,10 @@ const STEADY_SPREAD = 4;
 /** A bin's noise does no harm up to this, against the pitch's noise and the tone. */
 const HARMLESS = { overNoise: 2, ofPeak: 0.01 };
 const NEAR_BINS = 16;
-const LAGS = 2;
+/** Phase is compared over 1, 2 and 4 hops. */
+const LAGS = 3;
+/** The longest lag loses a pitch that moves, so only a tone this near the noise gets it. */
+const FAINT = { fromLag: 4, overNoise: 10 };
 /** The peak rises within a dot, and sinks by 3 dB a second. */
 const PEAK_ATTACK = 0.15;
 const PEAK_DECAY = amplitudeOf((-3 * HOP_MS) / 1000);
@@ -72,16 +75,18 @@ export function createPitchTracker(
     const kept = 1 - weight / PITCH_HOPS;
     votes[bin] += weight;
     if (votes[bin] > votes[home]) home = bin;
+    const faint = tracker.peak ** 2 <= FAINT.overNoise * spectra.noise[home];
     let hz = home * BIN_HZ;
     // The turn over one hop gives the pitch roughly, since noise pulls it to the
-    // bin's middle where windows overlap. That over two puts it right.
-    for (let lag = 1, row = 0; lag <= LAGS; lag++, row += BINS) {
+    // bin's middle where windows overlap. Longer lags put it right.
+    for (let lag = 1, row = 0; row < LAGS * BINS; lag *= 2, row += BINS) {
       const last = spectra.ring[(hop - lag) & RING_MASK];
       const scale = weight / (power[bin] + last.power[bin]);
       const x = scale * last.re[bin];
       const y = scale * last.im[bin];
       turnRe[row + bin] = kept * turnRe[row + bin] + re[bin] * x + im[bin] * y;
       turnIm[row + bin] = kept * turnIm[row + bin] + im[bin] * x - re[bin] * y;
+      if (lag >= FAINT.fromLag && !faint) break;
       const off =
         Math.atan2(turnIm[row + home], turnRe[row + home]) -
         hz * lag * RADIANS_PER_HZ;
