@@ -35,6 +35,13 @@ const EXPANDERS: Partial<Record<number, (wav: Wav) => void>> = {
   7: (wav) => wav.fromMuLaw(),
 };
 
+/** wavefile unpacks byte by byte, which takes nearly as long as the decoding. */
+function numbersOf(wav: Wav): ArrayLike<number> {
+  return wav.bitDepth === '16' && wav.container === 'RIFF'
+    ? new Int16Array(new Uint8Array(wav.data.samples).buffer)
+    : wav.getSamples(true);
+}
+
 /** The sound of a WAV file, mixed down to one channel. */
 export function soundOfWav(bytes: Buffer): Sound {
   let wav = parse(bytes);
@@ -66,7 +73,7 @@ export function soundOfWav(bytes: Buffer): Sound {
   const fullScale =
     audioFormat === 3 ? 1 : 2 ** (8 * Math.ceil(Number(bitDepth) / 8) - 1);
   const zero = bitDepth === '8' ? fullScale : 0;
-  const samples = new Float32Array(wav.getSamples(true));
+  const samples = new Float32Array(numbersOf(wav));
   for (let i = 0; i < samples.length; i++)
     samples[i] = (samples[i] - zero) / fullScale;
   return { samples: mixDown(samples, numChannels), sampleRate };

@@ -10,7 +10,7 @@ import { createEdgeFinder, type Edge, type Totals } from './edges';
 import { createFeatureSource } from './features';
 import type { Levels } from './levels';
 import { createMatchedFilter, type MarkEvidence } from './matchedFilter';
-import { networksOf, type Network } from './network';
+import { createNetwork, type Network } from './network';
 
 interface KeyDetector {
   readonly levels: Levels;
@@ -22,14 +22,12 @@ interface KeyDetector {
   rewound(fromHop: number): KeyDetector;
 }
 
-const createNetwork = networksOf(WEIGHTS.detector);
-
 /** Finds when the key of one pitch goes down and up, from `fromHop` on. */
 export function createKeyDetector(
   spectra: Spectrogram,
   tracker: PitchTracker,
   fromHop: number,
-  network: Network = createNetwork(),
+  network: Network = createNetwork(WEIGHTS.detector),
 ): KeyDetector {
   const { levels, writeNext } = createFeatureSource(spectra, tracker, fromHop);
   const { values, outputs, step } = network;

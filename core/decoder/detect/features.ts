@@ -55,7 +55,7 @@ function logarithmic(power: number): number {
  * against the tone's recent peak, so loudness itself makes no difference.
  */
 function writeFeatures(
-  features: Float32Array,
+  features: number[],
   { ring, noise, floors }: Spectrogram,
   { hz, peak, gains }: PitchTracker,
   levels: Levels,
@@ -102,7 +102,7 @@ export const OUTPUT_COUNT = HOPS_PER_FRAME + 1;
 interface FeatureSource {
   readonly levels: Levels;
   /** Describes the next frame, or returns false if that must wait for more sound. */
-  writeNext(features: Float32Array): boolean;
+  writeNext(features: number[]): boolean;
 }
 
 export function createFeatureSource(

@@ -10,59 +10,64 @@ export interface NetworkWeights<Row = ArrayLike<number>> {
   readonly output: readonly Row[];
 }
 
+/** Its arrays are plain, since both V8 and Hermes read those faster than typed ones. */
 export interface Network {
   /** Write the inputs here before each step. The units' state follows them. */
-  readonly values: Float32Array;
-  readonly outputs: Float32Array;
+  readonly values: number[];
+  readonly outputs: readonly number[];
   step(): void;
 }
 
-/** Prepares the weights once. The result makes networks, each with its own state. */
-export function networksOf(weights: NetworkWeights): () => Network {
-  const [update, reset, candidate, output] = [
-    weights.update,
-    weights.reset,
-    weights.candidate,
-    weights.output,
-  ].map((rows) => rows.map((row) => Float32Array.from(row)));
-  const next = new Float32Array(update.length);
-
-  function step(values: Float32Array, outputs: Float32Array): void {
-    const { exp } = Math;
-    const size = values.length;
-    const units = next.length;
-    const inputs = size - units;
-    for (let unit = 0; unit < units; unit++) {
-      const updateRow = update[unit];
-      const resetRow = reset[unit];
-      const candidateRow = candidate[unit];
-      let updating = updateRow[size];
-      let resetting = resetRow[size];
-      let heard = candidateRow[size];
-      let recalled = 0;
-      for (let i = 0; i < size; i++) {
-        const value = values[i];
-        updating += updateRow[i] * value;
-        resetting += resetRow[i] * value;
-        if (i < inputs) heard += candidateRow[i] * value;
-        else recalled += candidateRow[i] * value;
-      }
-      const state = values[inputs + unit];
-      const fresh = Math.tanh(heard + recalled / (1 + exp(-resetting)));
-      next[unit] = state + (fresh - state) / (1 + exp(-updating));
-    }
-    values.set(next, inputs);
-    for (let at = 0; at < output.length; at++) {
-      const row = output[at];
-      let total = row[units];
-      for (let i = 0; i < units; i++) total += row[i] * values[inputs + i];
-      outputs[at] = total;
-    }
+/** A unit's next state. Inputs and units both come in even numbers. */
+function nextState(
+  { update, reset, candidate }: NetworkWeights,
+  values: readonly number[],
+  unit: number,
+): number {
+  const size = values.length;
+  const inputs = size - update.length;
+  const updateRow = update[unit];
+  const resetRow = reset[unit];
+  const candidateRow = candidate[unit];
+  let updating = updateRow[size];
+  let resetting = resetRow[size];
+  let heard = candidateRow[size];
+  let recalled = 0;
+  for (let i = 0, j = 1; i < size; i += 2, j += 2) {
+    const a = values[i];
+    const b = values[j];
+    updating += updateRow[i] * a + updateRow[j] * b;
+    resetting += resetRow[i] * a + resetRow[j] * b;
+    const term = candidateRow[i] * a + candidateRow[j] * b;
+    if (i < inputs) heard += term;
+    else recalled += term;
   }
+  const { exp } = Math;
+  const state = values[inputs + unit];
+  const drive = heard + recalled / (1 + exp(-resetting));
+  const fresh = 2 / (1 + exp(-2 * drive)) - 1;
+  return state + (fresh - state) / (1 + exp(-updating));
+}
 
-  return () => {
-    const values = new Float32Array(update[0].length - 1);
-    const outputs = new Float32Array(output.length);
-    return { values, outputs, step: () => step(values, outputs) };
+export function createNetwork(weights: NetworkWeights): Network {
+  const zeros = (length: number): number[] => Array.from({ length }, () => 0);
+  const network = {
+    values: zeros(weights.update[0].length - 1),
+    next: zeros(weights.update.length),
+    outputs: zeros(weights.output.length),
+    step(): void {
+      const { values, next, outputs } = network;
+      const units = next.length;
+      const inputs = values.length - units;
+      for (let i = 0; i < units; i++) next[i] = nextState(weights, values, i);
+      for (let i = 0; i < units; i++) values[inputs + i] = next[i];
+      for (let at = 0; at < outputs.length; at++) {
+        const row = weights.output[at];
+        let total = row[units];
+        for (let i = 0; i < units; i++) total += row[i] * next[i];
+        outputs[at] = total;
+      }
+    },
   };
+  return network;
 }

@@ -8,11 +8,17 @@ const PERCENTILE = 0.1;
 /** The mean power of noise in a narrow band, over its floor. */
 export const NOISE_OVER_FLOOR = -1 / Math.log(1 - PERCENTILE);
 
-const STEP_DB = 0.5;
-const STEPS = 1 - SILENCE_DB / STEP_DB;
-const POWERS = Float32Array.from(
-  { length: STEPS },
-  (_, step) => amplitudeOf(SILENCE_DB + step * STEP_DB) ** 2,
+/** A float's leading bits are a logarithm that costs nothing: 8 steps to 3 dB. */
+const STEP_BITS = 20;
+const [LOWEST_STEP, HIGHEST_STEP] = new Int32Array(
+  Float32Array.of(amplitudeOf(SILENCE_DB) ** 2, 1).buffer,
+).map((bits) => bits >> STEP_BITS);
+const STEPS = HIGHEST_STEP - LOWEST_STEP + 1;
+const POWERS = new Float32Array(
+  Int32Array.from(
+    { length: STEPS },
+    (_, step) => (LOWEST_STEP + step + 0.5) * 2 ** STEP_BITS,
+  ).buffer,
 );
 
 /**
@@ -26,23 +32,24 @@ export function trackFloors(
   // A histogram makes each frame cost the same few steps, with no sorting.
   const state = {
     counts: new Uint8Array(bins * STEPS),
-    history: new Uint8Array(bins * FLOOR_FRAMES),
+    history: new Uint16Array(bins * FLOOR_FRAMES),
     floorSteps: new Uint8Array(bins),
     countsBelow: new Uint8Array(bins),
+    bits: new Int32Array(bins),
   };
+  const asFloats = new Float32Array(state.bits.buffer);
   let frames = 0;
 
   return (power) => {
-    const { counts, history, floorSteps, countsBelow } = state;
-    const { log } = Math;
-    const stepsPerNeper = 10 / Math.LN10 / STEP_DB;
-    const top = STEPS - 1;
+    const { counts, history, floorSteps, countsBelow, bits } = state;
+    const [top, lowest, powers] = [STEPS - 1, LOWEST_STEP, POWERS];
+    asFloats.set(power);
     const row = (frames % FLOOR_FRAMES) * bins;
     const full = frames++ >= FLOOR_FRAMES;
     const rank = Math.floor((Math.min(frames, FLOOR_FRAMES) - 1) * PERCENTILE);
     for (let bin = 0, base = 0; bin < bins; bin++, base += top + 1) {
-      const exact = top + log(power[bin]) * stepsPerNeper + 0.5;
-      const step = exact > top ? top : exact > 0 ? exact | 0 : 0;
+      const exact = (bits[bin] >> STEP_BITS) - lowest;
+      const step = exact > top ? top : exact > 0 ? exact : 0;
       let at = floorSteps[bin];
       let below = countsBelow[bin];
       counts[base + step]++;
@@ -57,7 +64,7 @@ export function trackFloors(
       while (below + counts[base + at] <= rank) below += counts[base + at++];
       floorSteps[bin] = at;
       countsBelow[bin] = below;
-      floors[bin] = POWERS[at];
+      floors[bin] = powers[at];
     }
   };
 }

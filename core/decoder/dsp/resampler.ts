@@ -43,6 +43,7 @@ export function createResampler(
   return (samples) => {
     // Locals, because Hermes is slow to reach a closure's variables.
     const [inputSpan, outputSpan, { length }] = [DOUBLE_RATE, rate, samples];
+    const perSpan = 1 / outputSpan;
     let { area, missing } = carried;
     let count = carried.x.length;
     const x = new Float32Array(
@@ -58,7 +59,7 @@ export function createResampler(
       const sample = samples[i];
       let left = inputSpan;
       while (left >= missing) {
-        x[count++] = (area + sample * missing) / outputSpan;
+        x[count++] = (area + sample * missing) * perSpan;
         left -= missing;
         area = 0;
         missing = outputSpan;
