@@ -18,8 +18,8 @@ const TUNING_HOPS = 400 / HOP_MS;
 /** A channel gets this long to prove itself, and is closed after that much quiet. */
 const TRIAL_HOPS = 1500 / HOP_MS;
 const QUIET_HOPS = { hopeful: 20_000 / HOP_MS, other: 3000 / HOP_MS };
-/** Looking back is rationed beyond the first second, so that a din costs little. */
-const BUDGET = { free: 1000 / HOP_MS, perHop: 0.15, most: 12_000 / HOP_MS };
+/** Looking back is rationed beyond the first 300 ms, so that a din costs little. */
+const BUDGET = { free: 300 / HOP_MS, perHop: 0.15, most: 12_000 / HOP_MS };
 /** Beside a sender, a tone is worth a channel from this share of its amplitude, or twice that while it sends. */
 const RIVAL_SHARE = 0.4;
 
