@@ -1,20 +1,24 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 
 import { colour } from '@/theme';
 
-import { ExerciseScreen } from './ExerciseScreen';
-import { PathScreen } from './PathScreen';
-import { PlaybackScreen } from './PlaybackScreen';
-import { PracticeSetupScreen } from './PracticeSetupScreen';
-import { ProgressScreen } from './ProgressScreen';
-import { ResultScreen } from './ResultScreen';
+import { loadScreen } from './loadScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
-import { TreeScreen } from './TreeScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const PUSHED = [
+  'Exercise',
+  'Result',
+  'Path',
+  'Practice',
+  'Progress',
+  'Playback',
+  'Tree',
+] as const;
 
 const theme = {
   ...DarkTheme,
@@ -32,6 +36,7 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
         screenOptions={{
           headerShown: false,
           animation: 'fade',
@@ -40,16 +45,13 @@ export function Navigation(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
-        <Stack.Screen name="Result" getComponent={() => ResultScreen} />
-        <Stack.Screen name="Path" getComponent={() => PathScreen} />
-        <Stack.Screen
-          name="Practice"
-          getComponent={() => PracticeSetupScreen}
-        />
-        <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
-        <Stack.Screen name="Playback" getComponent={() => PlaybackScreen} />
-        <Stack.Screen name="Tree" getComponent={() => TreeScreen} />
+        {PUSHED.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={() => loadScreen(name)}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,6 @@
 import '@/i18n';
+// In a browser, this starts to fetch the other screens.
+import './loadScreen';
 
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';

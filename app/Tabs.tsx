@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,11 +7,8 @@ import { Icon } from '@/components/common/Icon';
 import { useSaved } from '@/store/saved';
 import { colour } from '@/theme';
 
-import { ChartScreen } from './ChartScreen';
-import { KeyScreen } from './KeyScreen';
 import { LearnScreen } from './LearnScreen';
-import { ReceiveScreen } from './ReceiveScreen';
-import { SettingsScreen } from './SettingsScreen';
+import { loadScreen } from './loadScreen';
 import { StorageFaultScreen } from './StorageFaultScreen';
 
 const Tab = createBottomTabNavigator();
@@ -24,11 +21,11 @@ function LearnTab(): ReactElement {
 }
 
 const TABS = [
-  { name: 'Learn', icon: 'book-outline', screen: () => LearnTab },
-  { name: 'Key', icon: 'flash-outline', screen: () => KeyScreen },
-  { name: 'Receive', icon: 'mic-outline', screen: () => ReceiveScreen },
-  { name: 'Chart', icon: 'grid-outline', screen: () => ChartScreen },
-  { name: 'Settings', icon: 'settings-outline', screen: () => SettingsScreen },
+  { name: 'Learn', icon: 'book-outline' },
+  { name: 'Key', icon: 'flash-outline' },
+  { name: 'Receive', icon: 'mic-outline' },
+  { name: 'Chart', icon: 'grid-outline' },
+  { name: 'Settings', icon: 'settings-outline' },
 ] as const;
 
 export function Tabs(): ReactElement {
@@ -36,6 +33,7 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <Suspense>{children}</Suspense>}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colour.second,
@@ -45,11 +43,11 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      {TABS.map(({ name, icon, screen }) => (
+      {TABS.map(({ name, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          getComponent={screen}
+          getComponent={() => (name === 'Learn' ? LearnTab : loadScreen(name))}
           options={{
             title: t(`tabs.${name}`),
             tabBarButtonTestID: `tab-${name.toLowerCase()}`,

@@ -1,4 +1,4 @@
-import type { RouteProp } from '@react-navigation/native';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,11 +10,8 @@ import { colour } from '@/theme';
 
 import type { StackRoutes } from './routes';
 
-export function TreeScreen({
-  route,
-}: {
-  readonly route: RouteProp<StackRoutes, 'Tree'>;
-}): ReactElement {
+export function TreeScreen(): ReactElement {
+  const route = useRoute<RouteProp<StackRoutes, 'Tree'>>();
   const { t } = useTranslation('chart');
   return (
     <Page pushed>

@@ -1,0 +1,8 @@
+import type { ComponentType } from 'react';
+
+import * as screens from './screens';
+
+/** A phone maps its bytecode from disk, so unopened screens cost it nothing. */
+export function loadScreen(name: keyof typeof screens): ComponentType {
+  return screens[name];
+}
