@@ -16,7 +16,7 @@ import { ExerciseHeader } from '@/components/exercise/ExerciseHeader';
 import { HoldCard } from '@/components/exercise/HoldCard';
 import { Tally } from '@/components/exercise/Tally';
 import { spokenState } from '@/components/exercise/verdictText';
-import { KeyDeck } from '@/components/key/KeyDeck';
+import { KeyPanel } from '@/components/key/KeyPanel';
 import { OutputToggles } from '@/components/outputs/OutputToggles';
 import { allAnswered, phaseOf } from '@/core/exercise/state';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -52,7 +52,7 @@ function KeyBand({ exercise, outputs, paused }: ExerciseInHand): ReactElement {
     exercise.form.unit === 'word' ? 'text' : 'character',
   );
   return (
-    <KeyDeck
+    <KeyPanel
       controls={controls}
       height={height * KEY_SHARE_OF_HEIGHT}
       outputs={outputs}

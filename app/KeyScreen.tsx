@@ -14,7 +14,7 @@ import { Page } from '@/components/common/Page';
 import { Row, stretch } from '@/components/common/Row';
 import { TextActions } from '@/components/common/TextActions';
 import { useCompact } from '@/components/common/useCompact';
-import { KeyDeck } from '@/components/key/KeyDeck';
+import { KeyPanel } from '@/components/key/KeyPanel';
 import { PaddleOptions } from '@/components/key/PaddleOptions';
 import { RhythmStrip } from '@/components/key/RhythmStrip';
 import { matchedWpm } from '@/core/keying/hand/speed';
@@ -155,7 +155,7 @@ function FreeKey(): ReactElement {
   const compact = useCompact();
   const bottomHalf = useWindowDimensions().height / 2 - useBottomTabBarHeight();
   return (
-    <KeyDeck
+    <KeyPanel
       controls={useFreeKeying()}
       outputs={useOutputs('key', keyWpmOf(settings))}
       advice={useHandAdvice('text')}
@@ -168,7 +168,7 @@ function FreeKey(): ReactElement {
       }
     >
       <LiveStrip />
-    </KeyDeck>
+    </KeyPanel>
   );
 }
 

@@ -1,6 +1,6 @@
 import { seededRandom } from '@/test/random';
 
-import { isSounding } from './support/ear';
+import { isSounding } from './support/audioProbe';
 import { button, expect, openApp, setBackground } from './support/fixtures';
 import { openCaptures, test } from './support/microphone';
 
@@ -119,7 +119,7 @@ test('2,000 random taps, holds, tab changes, backs and backgroundings break noth
   await backToLearn(page);
   await expect.poll(() => openCaptures(page)).toEqual([]);
   await page.waitForFunction(
-    "ear.media.every((media) => media.paused) && ear.engines.every(({ state }) => state === 'suspended')",
+    "audioProbe.media.every((media) => media.paused) && audioProbe.engines.every(({ state }) => state === 'suspended')",
   );
   expect(await isSounding(page)).toBe(false);
 });

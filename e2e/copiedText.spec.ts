@@ -1,4 +1,4 @@
-import { fingerOnKey } from './support/finger';
+import { fingerOnKey } from './support/touchDriver';
 import { expect, openApp, test } from './support/fixtures';
 
 test('an unknown pattern is spoken as such, and a question mark is not', async ({

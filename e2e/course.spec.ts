@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { patternsOf, textOfTones } from '@/test/readTones';
 
-import { hearFile, takeTones } from './support/ear';
-import { fingerOnKey } from './support/finger';
+import { hearFile, takeTones } from './support/audioProbe';
+import { fingerOnKey } from './support/touchDriver';
 import { button, expect, openApp, test } from './support/fixtures';
 import {
   editDatabase,
@@ -39,7 +39,7 @@ test('Listen is finished by ear alone, and a miss plays both characters', async 
   await expect(page.getByTestId('letter')).toHaveText(heard[0]);
   await expect(page.getByTestId('tapped')).toHaveText(slip);
   await page.waitForFunction(
-    `ear.tones.length >= ${patternsOf(heard[0] + slip).join('').length}`,
+    `audioProbe.tones.length >= ${patternsOf(heard[0] + slip).join('').length}`,
   );
   expect(await hear(page)).toBe(heard[0] + slip);
   while (heard.length < 20) {

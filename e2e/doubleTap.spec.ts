@@ -1,5 +1,5 @@
 import { startWalk, WALKS } from './support/doubleTapWalks';
-import { fingerOnKey } from './support/finger';
+import { fingerOnKey } from './support/touchDriver';
 import { expect, openApp, test } from './support/fixtures';
 import { doubleTap, tapAnew } from './support/taps';
 

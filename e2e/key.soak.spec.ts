@@ -1,7 +1,8 @@
-import { paceAt, textSpans } from '@/core/morse/timing';
+import { paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 
-import { clickRatio, isSounding, takeTones } from './support/ear';
-import { squeezeText } from './support/finger';
+import { clickRatio, isSounding, takeTones } from './support/audioProbe';
+import { squeezeText } from './support/touchDriver';
 import { expect, test } from './support/fixtures';
 import {
   keyedText,

@@ -6,7 +6,7 @@ import {
   isSounding,
   takeTones,
   waitUntilSounding,
-} from './support/ear';
+} from './support/audioProbe';
 import {
   button,
   expect,
@@ -165,7 +165,7 @@ test('the space bar keys without auto-repeat, and never in a field', async ({
   await expect(page.getByRole('textbox')).toHaveValue('a b');
   expect(await takeTones(page)).toHaveLength(1);
   await expect
-    .poll(() => page.evaluate('ear.engines[0].state'))
+    .poll(() => page.evaluate('audioProbe.engines[0].state'))
     .toBe('suspended');
 });
 
@@ -179,7 +179,7 @@ test('each style sounds the same from the key as from a file, and the toggle mut
     await page.getByRole('radio', { name }).tap();
     const [file] = await hearFile(page);
     await openTab(page, 'key');
-    await page.waitForFunction("ear.engines[0].state === 'running'");
+    await page.waitForFunction("audioProbe.engines[0].state === 'running'");
     await finger.key(240, 400);
     const [key] = await takeTones(page);
     for (const measure of ['peak', 'rms', 'step'])
@@ -211,7 +211,7 @@ test('three quick taps of Dash sound three whole dashes, and Copy takes the O', 
   await openKey(page);
   await page.getByRole('switch', { name: 'Dot and Dash buttons' }).tap();
   await button(page, 'Dash').click({ clickCount: 3, delay: 30 });
-  await page.waitForFunction('ear.tones.length === 3');
+  await page.waitForFunction('audioProbe.tones.length === 3');
   expect(
     (await takeTones(page)).map(({ durationMs }) => Math.round(durationMs)),
   ).toEqual([240, 240, 240]);

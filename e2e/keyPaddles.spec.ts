@@ -1,5 +1,5 @@
-import { gapsBetween, takeTones } from './support/ear';
-import { squeezeText } from './support/finger';
+import { gapsBetween, takeTones } from './support/audioProbe';
+import { squeezeText } from './support/touchDriver';
 import { button, expect, test } from './support/fixtures';
 import { keyedText, openPaddles, whileStalling } from './support/keyTab';
 
@@ -13,7 +13,7 @@ test('a held paddle keeps its rhythm through stalls', async ({ page }) => {
   await openPaddles(page, 30);
   await page.keyboard.down('[');
   await whileStalling(page, 100, 30, () =>
-    page.waitForFunction('ear.tones.length > 15'),
+    page.waitForFunction('audioProbe.tones.length > 15'),
   );
   await page.keyboard.up('[');
   const gapsMs = gapsBetween((await takeTones(page)).slice(1));

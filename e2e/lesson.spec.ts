@@ -3,8 +3,8 @@ import {
   interruptSound,
   takeTones,
   waitUntilSounding,
-} from './support/ear';
-import { fingerOnKey } from './support/finger';
+} from './support/audioProbe';
+import { fingerOnKey } from './support/touchDriver';
 import { button, expect, openApp, test } from './support/fixtures';
 import { answerLesson, hearPattern, startAndSkip } from './support/learner';
 import { editDatabase, readDatabase } from './support/storage';

@@ -1,4 +1,4 @@
-import { fingerOnKey } from './support/finger';
+import { fingerOnKey } from './support/touchDriver';
 import { button, expect, openApp, openTab } from './support/fixtures';
 import { hearPattern, startAndSkip } from './support/learner';
 import { test } from './support/microphone';

@@ -1,5 +1,5 @@
-import { gapsBetween, takeTones } from './support/ear';
-import { fingerOnKey } from './support/finger';
+import { gapsBetween, takeTones } from './support/audioProbe';
+import { fingerOnKey } from './support/touchDriver';
 import { button, expect, openTab, test } from './support/fixtures';
 import {
   lightLagsMs,
@@ -56,5 +56,5 @@ test('a lesson is finished knowing its prompts only from the light', async ({
   }
   await expect(page.getByText('Level unlocked')).toBeVisible();
   await expect(page.getByText('100%').last()).toBeVisible();
-  expect(await page.evaluate('ear.media.length')).toBe(0);
+  expect(await page.evaluate('audioProbe.media.length')).toBe(0);
 });

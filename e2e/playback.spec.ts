@@ -8,8 +8,8 @@ import {
   isSounding,
   takeTones,
   waitUntilSounding,
-} from './support/ear';
-import { fingerOnKey } from './support/finger';
+} from './support/audioProbe';
+import { fingerOnKey } from './support/touchDriver';
 import {
   button,
   expect,
@@ -199,7 +199,7 @@ test('Repeat sends the message again, a word apart, until it is switched off', a
   await openPlayback(page, 20);
   await toggle(page, 'Repeat').tap();
   await play(page, 'T');
-  await page.waitForFunction('ear.tones.length >= 4');
+  await page.waitForFunction('audioProbe.tones.length >= 4');
   await toggle(page, 'Repeat').tap();
   await expect(button(page, 'Stop')).toBeDisabled();
   // Over five dots, a gap is a word gap.
@@ -254,7 +254,7 @@ for (const [name, end] of Object.entries(ENDINGS)) {
     await waitUntilSounding(page);
     await end(page);
     await page.waitForFunction(
-      "ear.media.every((media) => !media.hasAttribute('src'))",
+      "audioProbe.media.every((media) => !media.hasAttribute('src'))",
     );
     await page.waitForTimeout(300);
     await takeTones(page);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { hearFile } from './support/ear';
+import { hearFile } from './support/audioProbe';
 import { button, expect, openApp, openTab, test } from './support/fixtures';
 import { hearPattern } from './support/learner';
 import { writeDatabaseFile } from './support/storage';
@@ -28,13 +28,13 @@ test('only one thing sounds at a time', async ({ page }) => {
   // Pressed from inside the page, so that a busy machine cannot be too late.
   await button(page, /^Hear E/).evaluate((tile) => {
     const watch = setInterval(() => {
-      if (!ear.sounding.file) return;
+      if (!audioProbe.sounding.file) return;
       clearInterval(watch);
       tile.click();
     }, 20);
   });
   await button(page, /^Hear 0/).tap();
-  await page.waitForFunction('ear.media.length === 2');
+  await page.waitForFunction('audioProbe.media.length === 2');
   await page.waitForTimeout(2000);
   const tones = await hearFile(page);
   expect(tones.length).toBeLessThan(5);
@@ -48,10 +48,10 @@ test('settings take effect at once and outlive a restart', async ({ page }) => {
   await page.mouse.down();
   await page.mouse.move(x + width, y + 22, { steps: 20 });
   await expect(page.getByText('1000 Hz')).toBeVisible();
-  expect(await page.evaluate('ear.media.length')).toBe(0);
+  expect(await page.evaluate('audioProbe.media.length')).toBe(0);
   await page.mouse.up();
   await hearFile(page);
-  expect(await page.evaluate('ear.media.length')).toBe(1);
+  expect(await page.evaluate('audioProbe.media.length')).toBe(1);
 
   await slider(page, 'Volume').press('ArrowLeft');
   await hearFile(page);

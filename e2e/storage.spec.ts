@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { backupOf } from '@/test/backups';
 
 import { pickBackup } from './support/backup';
-import { fingerOnKey } from './support/finger';
+import { fingerOnKey } from './support/touchDriver';
 import { button, expect, openApp, openTab } from './support/fixtures';
 import { hearPattern } from './support/learner';
 import { test } from './support/microphone';

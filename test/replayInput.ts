@@ -1,5 +1,6 @@
 import { FRAME_MS } from '@/core/decoder/reading';
-import { endOf, paceAt, textSpans } from '@/core/morse/timing';
+import { endOf, paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 import type { InputFault } from '@/core/reception/input';
 import type {
   AudioInput,

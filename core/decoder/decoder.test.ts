@@ -2,7 +2,8 @@ import { chanceFrom } from '@/bench/decoder/chance';
 import { coldStartMs, letterDelayMs } from '@/bench/decoder/latency';
 import { inRoom, record, type Take } from '@/bench/decoder/recording';
 import { decode, stream, type Sound } from '@/scripts/decodeSound';
-import { endOf, paceAt, textSpans } from '@/core/morse/timing';
+import { endOf, paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 import { TONE_STYLES, type Voice } from '@/core/tone/styles';
 import { renderPcm } from '@/core/tone/synthesis';
 
@@ -224,7 +225,7 @@ describe('the text', () => {
       wpm,
       pitchHz,
     });
-    // Two marks would not be enough from a stranger.
+    // Two marks would not be enough from a new sender.
     stream(decoder, inRoom('A', 8));
     expect(decoder.read().text).toBe('A ');
   });

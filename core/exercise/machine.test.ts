@@ -4,7 +4,8 @@ import { FORMS } from '@/core/course/plan';
 import { scoreOf } from '@/core/course/scoring';
 import { keyLimitsOf } from '@/core/keying/limits';
 import { signsOf, textOf } from '@/core/morse/signs';
-import { endOf, paceAt, textSpans } from '@/core/morse/timing';
+import { endOf, paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 import { INITIAL_SETTINGS } from '@/core/records/settings';
 import { TAIL_MS } from '@/core/tone/clips';
 

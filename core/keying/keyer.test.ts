@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { endOf, paceAt, textSpans } from '@/core/morse/timing';
+import { endOf, paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 import { seededRandom } from '@/test/random';
 
 import {

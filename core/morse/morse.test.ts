@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { signsOf, textOf } from './signs';
 import { patternOf, tokenOf, TOKENS } from './table';
-import { endOf, lengthOf, paceAt, textSpans } from './timing';
+import { endOf, lengthOf, paceAt } from './timing';
+import { textSpans } from '@/test/textSpans';
 import { EMPTY_TRANSCRIPT, transcribe } from './transcript';
 
 const gaps = (spans) =>

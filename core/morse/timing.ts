@@ -1,4 +1,4 @@
-import { signsOf, type Sendable } from './signs';
+import { type Sendable } from './signs';
 import { marksOf, patternOf, type MorseMark } from './table';
 
 /** Lengths in dots. */
@@ -103,9 +103,4 @@ export function messageSpans(signs: readonly Sendable[], pace: Pace): Span[] {
     sign === ' ' ? WORD_BREAK : patternOf(sign),
   );
   return codeSpans(code, pace);
-}
-
-/** The tones of text that the app itself wrote. */
-export function textSpans(text: string, pace: Pace): Span[] {
-  return messageSpans(signsOf(text), pace);
 }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { endOf, lengthOf, paceAt, textSpans } from '@/core/morse/timing';
+import { endOf, lengthOf, paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 
 import { clipsOf, HANDOVER_MS, LEAD_MS, LONGEST_CLIP_MS } from './clips';
 import { harmonicsOf, TONE_STYLES } from './styles';

@@ -1,7 +1,7 @@
 import { backupOf } from '@/test/backups';
 
 import { pickBackup } from './backup';
-import { fingerOnKey } from './finger';
+import { fingerOnKey } from './touchDriver';
 import { button, expect, openApp } from './fixtures';
 import { doubleTap, tapRepeatedly } from './taps';
 

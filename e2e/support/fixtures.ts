@@ -2,7 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { serve } from '@/scripts/serve';
 
-import { installEar } from './ear';
+import { installAudioProbe } from './audioProbe';
 
 /** Every test runs on the exported build, and fails on any page error. */
 export const test = base.extend<object, { origin: string }>({
@@ -18,7 +18,7 @@ export const test = base.extend<object, { origin: string }>({
   page: async ({ page }, provide) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error)));
-    await installEar(page);
+    await installAudioProbe(page);
     await provide(page);
     expect(errors).toEqual([]);
   },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fingerOnKey } from './finger';
+import { fingerOnKey } from './touchDriver';
 import { button, expect, openApp } from './fixtures';
 
 export const keyedText = (page: Page) => page.getByTestId('keyed-text');
@@ -9,7 +9,7 @@ export const keyedText = (page: Page) => page.getByTestId('keyed-text');
 export async function openKey(page: Page) {
   await openApp(page, 'key');
   await page.waitForFunction(
-    'ear.recordsKey && ear.engines[0].currentTime > 0.1',
+    'audioProbe.recordsKey && audioProbe.engines[0].currentTime > 0.1',
   );
   return fingerOnKey(page);
 }

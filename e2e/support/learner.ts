@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { hearFile } from './ear';
-import { fingerOnKey } from './finger';
+import { hearFile } from './audioProbe';
+import { fingerOnKey } from './touchDriver';
 
 const tap = (page: Page, name: string): Promise<void> =>
   page.getByRole('button', { name, exact: true }).tap();

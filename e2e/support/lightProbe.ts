@@ -27,8 +27,8 @@ const PROBE = `(() => {
     requestAnimationFrame(look);
   };
   look();
-  ear.tones.push = (tone) =>
-    Array.prototype.push.call(ear.tones, { ...tone, reportedMs: performance.now() });
+  audioProbe.tones.push = (tone) =>
+    Array.prototype.push.call(audioProbe.tones, { ...tone, reportedMs: performance.now() });
 })()`;
 
 /** Switches the screen's light on, past its warning, and starts watching it. */

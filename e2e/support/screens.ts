@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { idealHand, timesOf } from '@/test/hands';
 
 import { visitDataScreens } from './backup';
-import { fingerOnKey } from './finger';
+import { fingerOnKey } from './touchDriver';
 import { button, expect, openApp, openTab } from './fixtures';
 import { editDatabase, writeDatabaseFile } from './storage';
 

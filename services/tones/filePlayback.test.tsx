@@ -1,6 +1,7 @@
 import { createAudioPlayer } from 'expo-audio';
 
-import { paceAt, textSpans } from '@/core/morse/timing';
+import { paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 import { clipsOf } from '@/core/tone/clips';
 
 import { playFiles } from './filePlayback';

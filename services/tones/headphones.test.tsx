@@ -1,7 +1,8 @@
 import { createAudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { paceAt, textSpans } from '@/core/morse/timing';
+import { paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 import { nativeSource } from '@/test/nativeSource';
 
 import { playFiles } from './filePlayback';

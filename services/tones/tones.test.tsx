@@ -2,7 +2,8 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import { AppState, Platform } from 'react-native';
 
-import { paceAt, textSpans } from '@/core/morse/timing';
+import { paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 import { audioApi, keySounds, runningContexts } from '@/test/audioApi';
 
 jest.mock('expo-audio', () => ({

@@ -31,7 +31,7 @@ const MARK_REFUND = 1.5;
 const NEW_SENDER_COST = 7;
 /** A sender is first taken to be near 15 WPM, or nearer still to the last one. */
 const USUAL_DOT_MS = dotMsAt(15);
-const STRANGERS = unknownFists(USUAL_DOT_MS, 0.55);
+const NEW_FISTS = unknownFists(USUAL_DOT_MS, 0.55);
 const KNOWN_SPEED_SPREAD = 0.1;
 /** Where the marks leave the speed open, this pulls the choice to the expected one. */
 const AMBIGUITY_COST = 4;
@@ -113,7 +113,7 @@ export function createTimingSearch(
   knownDotMs?: number,
 ): TimingSearch {
   const firstFists = [
-    ...STRANGERS,
+    ...NEW_FISTS,
     ...(knownDotMs ? unknownFists(knownDotMs, KNOWN_SPEED_SPREAD) : []),
   ];
   let paths: Path[] = [];
@@ -145,7 +145,7 @@ export function createTimingSearch(
     // A reading with no marks at all costs nothing.
     const cost = Math.min(0, before ? closedCost(before) : 0);
     const last = cost < 0 && before ? before.last : null;
-    return (last ? STRANGERS : firstFists).map((style) => ({
+    return (last ? NEW_FISTS : firstFists).map((style) => ({
       rank: cost + style.cost,
       build: () => startPath(edge, style.fist, cost + style.cost, last),
     }));

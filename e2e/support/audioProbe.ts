@@ -14,7 +14,7 @@ interface HeardTone {
 }
 
 const WORKLET = `
-registerProcessor('ear', class extends AudioWorkletProcessor {
+registerProcessor('audioProbe', class extends AudioWorkletProcessor {
   previous = 0;
   tone = null;
   frame = 0;
@@ -53,25 +53,25 @@ registerProcessor('ear', class extends AudioWorkletProcessor {
 
 /** Routes media elements and the audio graph through a recorder. */
 const TAP = `(() => {
-  const ear = (window.ear = { tones: [], sounding: {}, media: [], engines: [] });
+  const audioProbe = (window.audioProbe = { tones: [], sounding: {}, media: [], engines: [] });
   const url = URL.createObjectURL(new Blob([${JSON.stringify(WORKLET)}], { type: 'text/javascript' }));
   const connect = AudioNode.prototype.connect;
   const recorder = async (context, source) => {
     await context.audioWorklet.addModule(url);
-    const node = new AudioWorkletNode(context, 'ear');
+    const node = new AudioWorkletNode(context, 'audioProbe');
     node.port.onmessage = ({ data }) => {
-      ear.sounding[source] = !data;
-      if (data) ear.tones.push({ source, ...data });
+      audioProbe.sounding[source] = !data;
+      if (data) audioProbe.tones.push({ source, ...data });
     };
     connect.call(node, context.destination);
     return node;
   };
   AudioNode.prototype.connect = function (target, ...rest) {
     if (this instanceof GainNode && target instanceof AudioDestinationNode) {
-      ear.engines.push(this.context);
+      audioProbe.engines.push(this.context);
       recorder(this.context, 'key').then((node) => {
         connect.call(this, node);
-        ear.recordsKey = true;
+        audioProbe.recordsKey = true;
       });
     }
     return connect.call(this, target, ...rest);
@@ -83,26 +83,28 @@ const TAP = `(() => {
     room.resume();
     const source = room.createMediaElementSource(this);
     files.then((node) => connect.call(source, node));
-    ear.media.push(this);
+    audioProbe.media.push(this);
     return play.call(this);
   };
 })()`;
 
-export async function installEar(page: Page) {
+export async function installAudioProbe(page: Page) {
   await page.addInitScript(TAP);
 }
 
 /** The tones that ended since the last call. */
 export function takeTones(page: Page): Promise<HeardTone[]> {
-  return page.evaluate('ear.tones.splice(0)');
+  return page.evaluate('audioProbe.tones.splice(0)');
 }
 
 export function isSounding(page: Page): Promise<boolean> {
-  return page.evaluate('Object.values(ear.sounding).some(Boolean)');
+  return page.evaluate('Object.values(audioProbe.sounding).some(Boolean)');
 }
 
 export async function waitUntilSounding(page: Page) {
-  await page.waitForFunction('Object.values(ear.sounding).some(Boolean)');
+  await page.waitForFunction(
+    'Object.values(audioProbe.sounding).some(Boolean)',
+  );
 }
 
 /** Waits for a file to play to its end, and returns what it sounded. */
@@ -111,8 +113,8 @@ export async function hearFile(
   timeout = 15_000,
 ): Promise<HeardTone[]> {
   await page.waitForFunction(
-    `ear.tones.some((tone) => tone.source === 'file') &&
-      !ear.sounding.file && ear.media.every((media) => media.paused)`,
+    `audioProbe.tones.some((tone) => tone.source === 'file') &&
+      !audioProbe.sounding.file && audioProbe.media.every((media) => media.paused)`,
     null,
     { timeout },
   );
@@ -121,7 +123,7 @@ export async function hearFile(
 
 /** The system pausing our sound, as it does for a call. */
 export async function interruptSound(page: Page) {
-  await page.evaluate('ear.media.at(-1).pause()');
+  await page.evaluate('audioProbe.media.at(-1).pause()');
 }
 
 export function gapsBetween(tones: HeardTone[]) {

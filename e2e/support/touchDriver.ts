@@ -5,7 +5,8 @@ import type { CDPSession, Page } from '@playwright/test';
 import type { IambicMode } from '@/core/keying/iambic';
 import { signsOf } from '@/core/morse/signs';
 import { marksOf, patternOf, type MorseMark } from '@/core/morse/table';
-import { paceAt, textSpans } from '@/core/morse/timing';
+import { paceAt } from '@/core/morse/timing';
+import { textSpans } from '@/test/textSpans';
 
 const now = (): number => performance.timeOrigin + performance.now();
 

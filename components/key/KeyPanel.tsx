@@ -30,11 +30,11 @@ interface Props {
 }
 
 /** The straight key, the paddles or the buttons, under their toggles. */
-export function KeyDeck(props: Props): ReactElement {
+export function KeyPanel(props: Props): ReactElement {
   const { controls, disabled, advice, children } = props;
   const { kind } = controls;
   return (
-    <View style={[styles.deck, { height: props.height + TOGGLES_HEIGHT }]}>
+    <View style={[styles.panel, { height: props.height + TOGGLES_HEIGHT }]}>
       <KeyToggles controls={controls} outputs={props.outputs} />
       {kind === 'paddles' && props.paddleOptions}
       <View style={styles.key}>
@@ -58,7 +58,7 @@ export function KeyDeck(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  deck: {
+  panel: {
     flexShrink: 1,
     gap: space.sm,
     minHeight: TOGGLES_HEIGHT + 3 * size.touch,
