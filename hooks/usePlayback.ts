@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { codeOf, glyphOfEachMark } from '@/core/morse/glyphs';
 import { readMessage, type Message } from '@/core/morse/message';
@@ -34,7 +34,8 @@ export function usePlayback(): Playback {
   const { farnsworth, toneStyle } = settings;
   const wpm = Math.min(settings.playbackWpm, fastestWpm(settings));
   const heard = audible(settings);
-  const { playing, stop, ...player } = usePlayer();
+  const [playing, setPlaying] = useState(false);
+  const { stop, ...player } = usePlayer(setPlaying);
 
   const message = useMemo(() => readMessage(text), [text]);
   const { code, pace, totalMs } = useMemo(() => {

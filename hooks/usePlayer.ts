@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { TIER_WPM } from '@/core/keying/tiers';
 import type { Token } from '@/core/morse/table';
@@ -20,7 +20,7 @@ import { useSaved } from '@/store/saved';
 
 import { useForeground } from './useForeground';
 
-interface Transport {
+interface Player {
   /**
    * Signals on every output that is on. `wpm` is the speed of the characters,
    * which limits the light.
@@ -37,10 +37,6 @@ interface Transport {
   stop(): void;
 }
 
-interface Player extends Transport {
-  readonly playing: boolean;
-}
-
 const PREVIEW_TOKEN = 'K';
 
 const savedSettings = (): Settings => useSaved.getState().settings;
@@ -53,12 +49,14 @@ const soundAlone = (): Settings => ({
   torch: false,
 });
 
-function createTransport(setPlaying: (playing: boolean) => void): Transport {
+type OnPlaying = (playing: boolean) => void;
+
+function createPlayer(onPlaying?: OnPlaying): Player {
   let latest: Signal | null = null;
 
   async function start(
     settings: () => Settings,
-    ...[spans, wpm, onProgress]: Parameters<Transport['play']>
+    ...[spans, wpm, onProgress]: Parameters<Player['play']>
   ): Promise<Ending> {
     const silence = silenceOf(settings());
     if (silence) showSilenceNotice(silence);
@@ -66,10 +64,10 @@ function createTransport(setPlaying: (playing: boolean) => void): Transport {
     const outputs = (): Outputs => outputsFor(settings(), 'playback', wpm);
     const signal = playSignal(spans, outputs, settings(), onProgress);
     latest = signal;
-    setPlaying(true);
+    onPlaying?.(true);
     const ending = await signal.ending;
     if (ending === 'failed') showError('notices.soundFailed');
-    if (latest === signal) setPlaying(false);
+    if (latest === signal) onPlaying?.(false);
     return ending;
   }
 
@@ -87,14 +85,13 @@ function createTransport(setPlaying: (playing: boolean) => void): Transport {
 }
 
 /** A screen's signals, which stop for good when it or the app is left. */
-export function usePlayer(): Player {
-  const [playing, setPlaying] = useState(false);
-  const transport = useMemo(() => createTransport(setPlaying), []);
+export function usePlayer(onPlaying?: OnPlaying): Player {
+  const player = useMemo(() => createPlayer(onPlaying), [onPlaying]);
   const focused = useIsFocused();
   const foreground = useForeground();
   useEffect(
-    () => (focused && foreground ? transport.stop : undefined),
-    [focused, foreground, transport],
+    () => (focused && foreground ? player.stop : undefined),
+    [focused, foreground, player],
   );
-  return { playing, ...transport };
+  return player;
 }

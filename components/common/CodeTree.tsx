@@ -37,7 +37,8 @@ function Halo({
     opacity: pattern === '' ? 0 : 1,
     transform: [{ translateX: x - radius }, { translateY: y - radius }],
   };
-  return instant ? (
+  // A tree with no path does not wait for the animation library to load.
+  return instant || pattern === '' ? (
     <View style={[styles.halo, disc]} />
   ) : (
     <Animated.View style={[styles.halo, disc, GLIDE]} />
