@@ -1,5 +1,5 @@
 import { textOf } from '@/core/morse/signs';
-import { marksOf, tokenOf } from '@/core/morse/table';
+import { marksOf, tokenOf, TOKENS } from '@/core/morse/table';
 import type { CodeElement } from '@/core/morse/transcript';
 
 import type { Chosen } from './choice';
@@ -17,6 +17,11 @@ const SURE = { score: 1, margin: 0.35, logOdds: 2.2 };
 const READABLE = { score: -4, misfitPerMark: 0.5 };
 
 const SPACE: Copied = { sign: ' ', unsure: false };
+
+/** Like letters share one object, which halves what a long copy holds. */
+const SURE_LETTERS = new Map(
+  TOKENS.map((sign) => [sign, { sign, unsure: false }]),
+);
 
 /** What has been copied down. */
 interface Copy {
@@ -41,7 +46,7 @@ function copiedOf({ letter, score }: Chosen, line: number): Copied {
     score < SURE.score ||
     logOdds < SURE.logOdds ||
     margin < SURE.margin;
-  return { sign, unsure };
+  return (!unsure && SURE_LETTERS.get(sign)) || { sign, unsure };
 }
 
 function sameLine(a: Line, b: Line | undefined): boolean {
