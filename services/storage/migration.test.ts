@@ -61,3 +61,16 @@ it('leaves format 1 intact when any statement of the migration fails', async () 
   expect(failures).toBeGreaterThan(10);
   expect(dump(database)[0][0].values).toEqual([[2]]);
 });
+
+it('opens format 2 with every record that it was filled from', async () => {
+  const { app, version, exportedAt, ...records } = JSON.parse(
+    readFileSync('test/fixtures/backup-1.json', 'utf8'),
+  );
+  const database = await openSqlDatabase(
+    readFileSync('test/fixtures/version-2.db'),
+  );
+  expect(await migrate(database)).toBe(true);
+  expect(
+    await createSqlRepository(database).readAll(async () => undefined),
+  ).toMatchObject(records);
+});
