@@ -105,7 +105,7 @@ function KeyedText(): ReactElement {
   );
   return (
     <>
-      <Card style={[styles.text, { height: compact ? 48 : 64 }]}>
+      <Card style={[styles.text, { height: compact ? 48 : 70 }]}>
         <ShownText />
         <IconButton
           icon="backspace-outline"

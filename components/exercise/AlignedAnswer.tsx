@@ -9,7 +9,8 @@ import { colour, wash } from '@/theme';
 /** A runaway answer is drawn only this far. */
 const COLUMNS_DRAWN = 24;
 const WIDEST_COLUMN = 46;
-const GAP_MARK = '–';
+/** Blank, since any stroke would be taken for a dash. */
+const GAP_MARK = '\u00a0';
 
 /** Puts the target's spaces back between the columns, as nulls. */
 function withSpaces(

@@ -31,7 +31,7 @@ export const key = {
     chipSpoken: 'My hand {{wpm}} WPM. Tap to turn off.',
     matched: 'Matched to your hand: {{wpm}} WPM',
     matchedDetail:
-      'The key follows your rhythm. Prompts keep the tier’s speed.',
+      'The key follows your rhythm. Prompts keep the keying speed.',
     turnOff: 'Turn off',
     turnedOff: 'The key no longer follows your hand.',
   },
@@ -39,7 +39,7 @@ export const key = {
     dot: 'Dot paddle',
     dash: 'Dash paddle',
     speed: 'Paddle speed',
-    speedDetail: 'It follows the tier until you set it.',
+    speedDetail: 'It follows the keying speed until you set it.',
     slower: 'Slower',
     faster: 'Faster',
     mode: 'Iambic mode',
