@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 
 import { TIER_WPM } from '@/core/keying/tiers';
 import type { Token } from '@/core/morse/table';
@@ -87,11 +87,12 @@ function createPlayer(onPlaying?: OnPlaying): Player {
 /** A screen's signals, which stop for good when it or the app is left. */
 export function usePlayer(onPlaying?: OnPlaying): Player {
   const player = useMemo(() => createPlayer(onPlaying), [onPlaying]);
-  const focused = useIsFocused();
   const foreground = useForeground();
-  useEffect(
-    () => (focused && foreground ? player.stop : undefined),
-    [focused, foreground, player],
+  useFocusEffect(
+    useCallback(
+      () => (foreground ? player.stop : undefined),
+      [foreground, player],
+    ),
   );
   return player;
 }
