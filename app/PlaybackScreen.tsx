@@ -55,8 +55,9 @@ function Controls(): ReactElement {
 
 export function PlaybackScreen(): ReactElement {
   const { t } = useTranslation(['playback', 'common']);
-  const messages = useSaved((saved) => saved.messages);
+  // The rows start out of sight, and their gesture code would hold up the screen.
   const painted = useAfterFirstFrame();
+  const messages = useSaved((saved) => (painted ? saved.messages : null));
   const list = useRef<FlatList<SavedMessage>>(null);
   const load = useCallback((text: string) => {
     loadDraft(text);
@@ -69,7 +70,6 @@ export function PlaybackScreen(): ReactElement {
         <FlatList
           ref={list}
           data={messages}
-          extraData={painted}
           initialNumToRender={1}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
@@ -88,12 +88,7 @@ export function PlaybackScreen(): ReactElement {
             )
           }
           renderItem={({ item }) => (
-            <MessageRow
-              message={item}
-              swipes={painted}
-              onLoad={load}
-              onDelete={deleteMessage}
-            />
+            <MessageRow message={item} onLoad={load} onDelete={deleteMessage} />
           )}
           onEndReached={loadOlderMessages}
         />

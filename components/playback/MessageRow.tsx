@@ -15,8 +15,6 @@ import { colour, radius, space } from '@/theme';
 
 interface Props {
   readonly message: SavedMessage;
-  /** Off for a screen's first frame, which the gesture code would hold up. */
-  readonly swipes: boolean;
   readonly onLoad: (text: string) => void;
   /** Resolves to whether the message is gone. */
   readonly onDelete: (id: string) => Promise<boolean>;
@@ -32,7 +30,6 @@ function deleteWell(): ReactElement {
 
 export const MessageRow = memo(function MessageRow({
   message,
-  swipes,
   onLoad,
   onDelete,
 }: Props): ReactElement {
@@ -65,7 +62,6 @@ export const MessageRow = memo(function MessageRow({
       </Tappable>
     </Card>
   );
-  if (!swipes) return card;
   return (
     <Swipeable
       ref={row}
