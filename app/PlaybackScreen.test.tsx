@@ -26,6 +26,8 @@ beforeEach(async () => {
   repository = await launch();
   await openTab('key');
   await tap('Playback');
+  // The saved messages follow the first frame.
+  await wait(50);
   await type('sos');
 });
 
