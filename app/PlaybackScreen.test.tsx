@@ -4,6 +4,7 @@ import { lengthOf } from '@/core/morse/timing';
 import { changeSettings } from '@/store/saved';
 import {
   control,
+  keyPattern,
   lastHeard,
   launch,
   openTab,
@@ -82,6 +83,17 @@ it('lights the letter that sounds, and counts the time down', async () => {
   await wait(1000);
   expect(screen.queryByTestId('sounding')).toBeNull();
   expect(control('Play')).toBeEnabled();
+});
+
+it('does not point to Playback once it is open', async () => {
+  await tap('Back');
+  await wait(500);
+  await keyPattern('-.-');
+  await wait(500);
+  await tap('Save message');
+  expect(screen.getByText(/Find it in Playback/)).toBeOnTheScreen();
+  await tap('Playback');
+  expect(screen.queryByText(/Find it in Playback/)).toBeNull();
 });
 
 it('stops when the text is edited or a saved message is loaded', async () => {

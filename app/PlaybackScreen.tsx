@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +16,7 @@ import type { SavedMessage } from '@/core/records/message';
 import { SETTING_RANGES } from '@/core/records/settings';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { loadDraft } from '@/store/draft';
+import { hideNotice } from '@/store/notice';
 import {
   changeSettings,
   deleteMessage,
@@ -63,6 +64,8 @@ export function PlaybackScreen(): ReactElement {
     loadDraft(text);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, []);
+  // That notice points here.
+  useEffect(() => hideNotice('notices.savedElsewhere'), []);
   return (
     <GestureHandlerRootView>
       <Page pushed>
